@@ -1,0 +1,36 @@
+// Packages that ship untranspiled or ESM-only code.
+const TRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@bacons',
+  '@shopify/flash-list',
+  'nativewind',
+  'react-error-boundary',
+  'standard-navigation',
+];
+
+const onPlatform = (platform, ignored = []) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['app', 'src', 'dev', 'test', 'plugins'].map(folder => `<rootDir>/${folder}`),
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: ignored,
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  setupFiles: ['<rootDir>/test/setup.ts'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSPILED.join('|')})`,
+    '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+  ],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  // The pure rules and the prebuild have no platform of their own, so they run once.
+  projects: [
+    onPlatform('ios'),
+    onPlatform('android', ['<rootDir>/src/domain/', '<rootDir>/plugins/']),
+  ],
+};
