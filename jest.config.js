@@ -15,9 +15,8 @@ const TRANSPILED = [
 const onPlatform = (platform, ignored = []) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  roots: ['app', 'src', 'dev', 'test', 'plugins'].map(folder => `<rootDir>/${folder}`),
   testMatch: ['**/*.test.{ts,tsx}'],
-  testPathIgnorePatterns: ignored,
+  testPathIgnorePatterns: ['/node_modules/', ...ignored],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   setupFiles: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [

@@ -7,7 +7,7 @@ import type { Images } from './images';
 import type { PhotoLibrary } from './photo-library';
 import type { Pickers } from './pickers';
 import type { KeyValueStorage } from './storage';
-import type { Lifecycle, System } from './system';
+import type { IncomingLinks, Lifecycle, System } from './system';
 import type { Summarizer, TextRecognizer } from './text';
 import type { Widget } from './widget';
 
@@ -18,6 +18,7 @@ export interface Device {
   region: Region;
   appVersion: string;
   lifecycle: Lifecycle;
+  links: IncomingLinks;
   storage: KeyValueStorage;
   files: Files;
   photos: PhotoLibrary;

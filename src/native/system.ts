@@ -7,6 +7,13 @@ export interface Lifecycle {
   onChange(listener: (presence: AppPresence) => void): Unsubscribe;
 }
 
+/** Links that open the app, such as the widget's. */
+export interface IncomingLinks {
+  /** The link that launched the app, if one did. */
+  initial(): Promise<string | null>;
+  onOpen(listener: (url: string) => void): Unsubscribe;
+}
+
 export type Haptic = 'tick' | 'press' | 'success';
 
 export interface System {
