@@ -1,0 +1,4 @@
+export type { Detail, DetailContext, DetailKind } from './detail';
+export { findDetails, suggestDue } from './find-details';
+export { gistOf } from './gist';
+export { linkOf, splitLinks } from './links';
