@@ -1,0 +1,87 @@
+import { decode } from 'jpeg-js';
+import { createContentMap, type ContentMap } from '@/domain/content/content-map';
+import type { Piece } from '@/domain/content/grid';
+import type { Band } from '@/domain/geometry';
+import type { Files } from '@/native/files';
+import type { OpenImage } from '@/native/images';
+
+/** Any lower, and JPEG's ripples drown the edge of a white card on a pale page. */
+const COPY_QUALITY = 0.95;
+
+/** Finds gaps and blocks in an open image. Its answers cover the rows that have been read. */
+export interface ContentReader extends Omit<ContentMap, 'piecesFor' | 'add'> {
+  /** Analyses what answers about these rows need, ahead of earlier requests. Never rejects. */
+  read(rows: Band): Promise<void>;
+  /** Starts no more work. Reads settle once the piece under way is done. */
+  stop(): void;
+}
+
+interface Request {
+  pieces: Piece[];
+  done(): void;
+}
+
+export function createContentReader(image: OpenImage, files: Files): ContentReader {
+  const { piecesFor, add, ...answers } = createContentMap(image.size);
+  const tried = new Set<Piece>();
+  let requests: Request[] = [];
+  let working = false;
+  let stopped = false;
+
+  const missingPiece = ({ pieces }: Request) =>
+    stopped ? undefined : pieces.find(piece => !tried.has(piece));
+
+  async function analyse(piece: Piece) {
+    const copy = await image.render({ rows: piece.rows, size: piece.size, quality: COPY_QUALITY });
+    try {
+      if (!stopped) add(piece, lumaOf(await files.read(copy.uri)));
+    } finally {
+      await files.discard(copy.uri);
+    }
+  }
+
+  /** Settles the requests that lack nothing, and gives the next piece of the latest that does. */
+  function nextPiece(): Piece | undefined {
+    requests.filter(request => !missingPiece(request)).forEach(request => request.done());
+    requests = requests.filter(missingPiece);
+    const latest = requests.at(-1);
+    return latest && missingPiece(latest);
+  }
+
+  async function work() {
+    working = true;
+    for (let piece = nextPiece(); piece; piece = nextPiece()) {
+      // The band works without a piece that failed: it only doesn't snap there.
+      await analyse(piece).catch(() => undefined);
+      tried.add(piece);
+      if (nextPiece()) await letTouchesThrough();
+    }
+    working = false;
+  }
+
+  return {
+    ...answers,
+    read: rows =>
+      new Promise(done => {
+        const request = { pieces: piecesFor(rows), done };
+        if (!missingPiece(request)) return done();
+        requests.push(request);
+        if (!working) void work();
+      }),
+    stop() {
+      stopped = true;
+    },
+  };
+}
+
+/** Left untransformed, a JPEG's first channel is its brightness. */
+function lumaOf(jpeg: Uint8Array): Uint8Array {
+  const { data } = decode(jpeg, { useTArray: true, colorTransform: false, formatAsRGBA: false });
+  const luma = new Uint8Array(data.length / 3);
+  for (let cell = 0; cell < luma.length; cell++) luma[cell] = data[cell * 3]!;
+  return luma;
+}
+
+function letTouchesThrough(): Promise<void> {
+  return new Promise(resume => setTimeout(resume, 0));
+}
