@@ -1,0 +1,61 @@
+import type { Locator } from '@playwright/test';
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+interface Drag {
+  dx?: number;
+  dy?: number;
+  steps?: number;
+  /** Runs at the end of the path, before letting go. With no path, this makes a long press. */
+  whileHeld?: () => Promise<unknown>;
+}
+
+interface Pointer {
+  down(point: Point): Promise<unknown>;
+  move(point: Point): Promise<unknown>;
+  up(): Promise<unknown>;
+}
+
+async function drag(
+  target: Locator,
+  { dx = 0, dy = 0, steps = 12, whileHeld }: Drag,
+  pointer: Pointer,
+) {
+  // Hovering waits until the target is in view, at rest and uncovered.
+  await target.hover();
+  const box = (await target.boundingBox())!;
+  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  await pointer.down({ x, y });
+  for (let step = 1; step <= steps && (dx || dy); step++) {
+    await pointer.move({ x: x + (dx * step) / steps, y: y + (dy * step) / steps });
+    await target.page().evaluate(() => new Promise(requestAnimationFrame));
+  }
+  await whileHeld?.();
+  await pointer.up();
+}
+
+/** Drags from the middle of the target, by CSS pixels. */
+export function mouseDrag(target: Locator, path: Drag) {
+  const { mouse } = target.page();
+  return drag(target, path, {
+    down: ({ x, y }) => mouse.move(x, y).then(() => mouse.down()),
+    move: ({ x, y }) => mouse.move(x, y),
+    up: () => mouse.up(),
+  });
+}
+
+/** The same with a finger, which also scrolls what lies under it. */
+export async function touchDrag(target: Locator, path: Drag) {
+  const session = await target.page().context().newCDPSession(target.page());
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: Point[]) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await drag(target, path, {
+    down: point => touch('touchStart', point),
+    move: point => touch('touchMove', point),
+    up: () => touch('touchEnd'),
+  });
+  await session.detach();
+}
