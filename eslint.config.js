@@ -72,4 +72,9 @@ module.exports = defineConfig([
     // Jest's module factories can only require.
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  {
+    files: ['src/domain/details/libraries.ts'],
+    // An inline require keeps a large library out of the app's launch.
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 ]);

@@ -26,7 +26,8 @@ const onPlatform = (platform, ignored = []) => ({
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, React Native is transpiled as the first test that renders reaches it.
+  testTimeout: 240_000,
   // The pure rules and the prebuild have no platform of their own, so they run once.
   projects: [
     onPlatform('ios'),
