@@ -1,0 +1,136 @@
+import type { ZodType } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { inBatches, yieldToScreen } from '@/domain/turns';
+import { derived } from '../derived';
+import type { Codec, Disk } from './disk';
+import { KEY_PREFIX } from './keys';
+
+export interface CollectionState<Item> {
+  loaded: boolean;
+  /** A record keeps its identity until it changes, so untouched rows don't render. */
+  byId: ReadonlyMap<string, Item>;
+}
+
+interface CollectionOptions<Item> {
+  name: string;
+  shardCount: number;
+  /** How many shards are parsed between two frames. */
+  shardsPerRead: number;
+  schema: ZodType<Item>;
+  idOf(item: Item): string;
+  compare(one: Item, other: Item): number;
+}
+
+/**
+ * Records spread over a fixed number of keys. Android can't read back one large value, and iOS
+ * rewrites all small ones together, so neither one key nor one key per record would last.
+ */
+export function createStoredCollection<Item>(disk: Disk, options: CollectionOptions<Item>) {
+  const { name, shardCount, shardsPerRead, schema, idOf, compare } = options;
+  const { setState, ...store } = createStore<CollectionState<Item>>(() => ({
+    loaded: false,
+    byId: new Map(),
+  }));
+  const shards = new Map<string, Map<string, Item>>();
+  const loadedFrom = new Map<string, string>();
+
+  const shardKey = (index: number) => `${KEY_PREFIX}${name}/${index}`;
+
+  function shardAt(key: string): Map<string, Item> {
+    const shard = shards.get(key) ?? new Map<string, Item>();
+    shards.set(key, shard);
+    return shard;
+  }
+
+  const codec: Codec = {
+    take(json, key) {
+      if (!Array.isArray(json)) return false;
+      const shard = shardAt(key);
+      const valid = json.flatMap(record => schema.safeParse(record).data ?? []);
+      for (const item of valid) {
+        shard.set(idOf(item), item);
+        loadedFrom.set(idOf(item), key);
+      }
+      return valid.length === json.length;
+    },
+    give: key => [...shardAt(key).values()],
+  };
+
+  function shardToChange(id: string): Map<string, Item> {
+    const key = loadedFrom.get(id) ?? shardKey(hashOf(id) % shardCount);
+    disk.save(key, codec);
+    return shardAt(key);
+  }
+
+  function stage(items: readonly Item[]): void {
+    // A shard that is written before it is read would lose its other records.
+    if (!store.getState().loaded) throw new Error(`The ${name} have not loaded yet`);
+    items.forEach(item => shardToChange(idOf(item)).set(idOf(item), item));
+  }
+
+  function unstage(ids: readonly string[]): void {
+    ids.forEach(id => shardToChange(id).delete(id));
+  }
+
+  function show(items: readonly Item[], removedIds: readonly string[] = []): void {
+    if (items.length + removedIds.length === 0) return;
+    const byId = new Map(store.getState().byId);
+    items.forEach(item => byId.set(idOf(item), item));
+    removedIds.forEach(id => byId.delete(id));
+    setState({ byId });
+  }
+
+  async function readShards(): Promise<void> {
+    const keys = Array.from({ length: shardCount }, (_, index) => shardKey(index));
+    for (const [index, batch] of inBatches(keys.filter(disk.hadKey), shardsPerRead).entries()) {
+      if (index > 0) await yieldToScreen();
+      await disk.load(batch, codec);
+    }
+    // Held in order, so that later sorts have almost nothing to move.
+    const items = [...shards.values()].flatMap(shard => [...shard.values()]).sort(compare);
+    setState({ loaded: true, byId: new Map(items.map(item => [idOf(item), item])) });
+  }
+
+  let loading: Promise<void> | undefined;
+
+  return {
+    ...store,
+    /** Reads the records on the first call; any call resolves once they are in. */
+    load: () => (loading ??= readShards()),
+    get: (id: string) => store.getState().byId.get(id),
+    /** A selector for every record, in order. */
+    sorted: derived(({ byId }: CollectionState<Item>): readonly Item[] =>
+      [...byId.values()].sort(compare),
+    ),
+    /** Shows the records at once, and stores them in the background. */
+    put(items: readonly Item[]): void {
+      stage(items);
+      show(items);
+    },
+    /** Shows new records only once they are stored. If that fails, they are dropped. */
+    async insert(items: readonly Item[]): Promise<void> {
+      stage(items);
+      try {
+        await disk.flush();
+      } catch (error) {
+        unstage(items.map(idOf));
+        throw error;
+      }
+      show(items);
+    },
+    remove(ids: readonly string[]): void {
+      const known = ids.filter(id => store.getState().byId.has(id));
+      unstage(known);
+      show([], known);
+    },
+  };
+}
+
+/** 32-bit FNV-1a. */
+function hashOf(id: string): number {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < id.length; index++) {
+    hash = Math.imul(hash ^ id.charCodeAt(index), 0x01000193);
+  }
+  return hash >>> 0;
+}

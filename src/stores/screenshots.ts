@@ -1,0 +1,19 @@
+import { type Screenshot, screenshotSchema } from '@/domain/screenshot';
+import type { Disk } from './persistence/disk';
+import { type CollectionState, createStoredCollection } from './persistence/stored-collection';
+
+export type ScreenshotsState = CollectionState<Screenshot>;
+export type ScreenshotsStore = ReturnType<typeof createScreenshotsStore>;
+
+export function createScreenshotsStore(disk: Disk) {
+  return createStoredCollection(disk, {
+    name: 'screenshots',
+    shardCount: 64,
+    // The first screen waits for these, so they come in one read.
+    shardsPerRead: 64,
+    schema: screenshotSchema,
+    idOf: shot => shot.assetId,
+    compare: (one, other) =>
+      other.createdAt - one.createdAt || (one.assetId < other.assetId ? 1 : -1),
+  });
+}
