@@ -1,0 +1,5 @@
+import type { Core } from './core';
+
+export function createCalendarEvents(_core: Core) {
+  return {};
+}

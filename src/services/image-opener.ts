@@ -1,0 +1,5 @@
+import type { Core } from './core';
+
+export function createImageOpener(_core: Core) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Core } from './core';
+
+export function createTaskEditing(_core: Core) {
+  return {};
+}

@@ -1,0 +1,33 @@
+import type { Core } from './core';
+import { removeSliceFiles } from './slice-storage';
+
+export function createTaskRemoval({ device, disk, tasks, removals, withSlices }: Core) {
+  const begun = () => removals.getState().taskIds;
+
+  /** What fails here stays noted, and is tried again at the next launch. */
+  async function finish(id: string): Promise<void> {
+    tasks.remove([id]);
+    try {
+      await removeSliceFiles(device.files, id);
+      await disk.flush();
+    } catch {
+      return;
+    }
+    removals.update({ taskIds: begun().filter(other => other !== id) });
+  }
+
+  return {
+    /** Deletes a task and its files. */
+    remove: (id: string): Promise<void> =>
+      withSlices(async () => {
+        removals.update({ taskIds: [...begun(), id] });
+        // On a full disk the note can't be stored, and deleting is how the user makes room.
+        await disk.flush().catch(() => {});
+        await finish(id);
+      }),
+    finishInterrupted: (): Promise<void> =>
+      withSlices(async () => {
+        for (const id of begun()) await finish(id);
+      }),
+  };
+}
