@@ -1,0 +1,44 @@
+import { createContext, type ReactNode, useCallback, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { type Overlay, OverlayModal } from './overlay-modal';
+
+export type Present = <Answer>(overlay: Overlay<Answer>) => Promise<Answer | undefined>;
+
+export const PresentContext = createContext<Present | null>(null);
+
+/**
+ * Shows one sheet or dialog at a time. Its promise settles only once it has left the screen, as iOS
+ * can't open a system prompt or a second sheet before that.
+ */
+export function OverlayHost({ children }: { children: ReactNode }) {
+  const [modal, setModal] = useState<ReactNode>(null);
+  const isShowing = useRef(false);
+  const shownCount = useRef(0);
+
+  const present = useCallback<Present>(overlay => {
+    // The second half of a double tap.
+    if (isShowing.current) return Promise.resolve(undefined);
+    isShowing.current = true;
+    Keyboard.dismiss();
+    return new Promise(resolve =>
+      setModal(
+        <OverlayModal
+          key={shownCount.current++}
+          {...overlay}
+          onGone={answer => {
+            isShowing.current = false;
+            setModal(null);
+            resolve(answer);
+          }}
+        />,
+      ),
+    );
+  }, []);
+
+  return (
+    <PresentContext value={present}>
+      {children}
+      {modal}
+    </PresentContext>
+  );
+}

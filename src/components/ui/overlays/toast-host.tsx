@@ -1,0 +1,88 @@
+import { createContext, type ReactNode, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { causeOf } from '@/domain/failure';
+import { Icon } from '../icon';
+import { Label } from '../label';
+import { TextButton } from '../text-button';
+
+const GLANCE_MS = 3000;
+const READ_AND_ACT_MS = 8000;
+const GAP = 8;
+
+interface Notice {
+  message: string;
+  isFailure?: boolean;
+  action?: { title: string; onPress(): void };
+}
+
+function show(notice: Notice): void {
+  const isBrief = !notice.action && !notice.isFailure && notice.message.length < 30;
+  AccessibilityInfo.announceForAccessibility(notice.message);
+  Toast.show({
+    type: 'notice',
+    props: notice,
+    visibilityTime: isBrief ? GLANCE_MS : READ_AND_ACT_MS,
+  });
+}
+
+export function notify(message: string, action?: Notice['action']): void {
+  show({ message, action });
+}
+
+/** `what` is a sentence such as "Couldn't share the slice." The cause follows it. */
+export function notifyFailure(what: string, error?: unknown): void {
+  show({ message: error === undefined ? what : `${what} ${causeOf(error)}`, isFailure: true });
+}
+
+/** The screen in front says how much of its foot a toast must stay clear of. */
+export const ToastClearanceContext = createContext<(height: number) => void>(() => {});
+
+function NoticeCard({ message, isFailure, action }: Notice) {
+  return (
+    <View
+      role="status"
+      className="min-h-12 flex-row items-center gap-2 rounded-card border border-accent bg-card pl-4 pr-2">
+      {isFailure && <Icon name="warning-outline" size={20} tone="danger" />}
+      <Label variant="small" className="flex-1 py-2.5 pr-2">
+        {message}
+      </Label>
+      {action && (
+        <TextButton
+          compact
+          title={action.title}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+export function ToastHost({ children }: { children: ReactNode }) {
+  const [clearance, setClearance] = useState(0);
+  const duration = useReducedMotion() ? 0 : 180;
+
+  // The library leaves a hidden toast mounted, where a screen reader would still find its Undo.
+  const notice = ({ isVisible, props }: ToastConfigParams<Notice>) =>
+    isVisible && (
+      <View pointerEvents="box-none" className="w-full px-4" style={{ paddingBottom: clearance }}>
+        <NoticeCard {...props} />
+      </View>
+    );
+
+  return (
+    <ToastClearanceContext value={setClearance}>
+      {children}
+      <Toast
+        position="bottom"
+        bottomOffset={GAP}
+        animationConfig={{ type: 'timing', duration }}
+        config={{ notice }}
+      />
+    </ToastClearanceContext>
+  );
+}

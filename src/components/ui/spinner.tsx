@@ -1,0 +1,12 @@
+import { ActivityIndicator } from 'react-native';
+import { type ColorName, usePalette } from '@/styles/theme';
+
+interface SpinnerProps {
+  /** Leave it out where the words beside the spinner say what is going on. */
+  label?: string;
+  tone?: ColorName;
+}
+
+export function Spinner({ label, tone = 'accent-ink' }: SpinnerProps) {
+  return <ActivityIndicator aria-label={label} aria-hidden={!label} color={usePalette()[tone]} />;
+}
