@@ -12,3 +12,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// Jest has no native side to end a modal's animation or to report its dismissal.
+jest.mock('react-native-modal', () => require('./instant-modal'));
+// Nor any layout, so a list shows all of its rows.
+jest.mock('@shopify/flash-list', () => ({
+  ...jest.requireActual('@shopify/flash-list'),
+  FlashList: require('react-native').FlatList,
+}));

@@ -1,0 +1,5 @@
+import { TabPage } from '@/components/shell/tab-page';
+
+export function PendingDeletionScreen() {
+  return <TabPage title="Pending Deletion" subtitle="" />;
+}
