@@ -1,5 +1,41 @@
+import { type EventDraft, eventOf } from '@/domain/calendar-event';
+import type { Task } from '@/domain/task';
+import { takeTurns } from '@/domain/turns';
+import type { WritableCalendar } from '@/native/calendar';
 import type { Core } from './core';
 
-export function createCalendarEvents(_core: Core) {
-  return {};
+export function createCalendarEvents({ device: { calendar }, tasks }: Core) {
+  // One change at a time, so that a second tap finds the first one's event.
+  const inTurn = takeTurns();
+
+  return {
+    /** The calendars that can take an event. Asks for access on first use. */
+    async calendars(): Promise<WritableCalendar[] | 'denied'> {
+      const isGranted =
+        (await calendar.access()) === 'granted' || (await calendar.requestAccess()) === 'granted';
+      return isGranted ? calendar.writableCalendars() : 'denied';
+    },
+
+    /** The same without asking: none until access has been given. */
+    async knownCalendars(): Promise<WritableCalendar[]> {
+      return (await calendar.access()) === 'granted' ? calendar.writableCalendars() : [];
+    },
+
+    add: ({ id }: Pick<Task, 'id'>, draft: EventDraft, calendarId: string): Promise<void> =>
+      inTurn(async () => {
+        const task = tasks.get(id);
+        if (!task || task.calendarEventId) return;
+        const calendarEventId = await calendar.createEvent({ ...eventOf(task, draft), calendarId });
+        tasks.update(id, { calendarEventId, calendarEventStart: draft.start });
+      }),
+
+    /** Also works for a task that has just been deleted. */
+    remove: ({ id, calendarEventId }: Pick<Task, 'id' | 'calendarEventId'>): Promise<void> =>
+      inTurn(async () => {
+        if (!calendarEventId) return;
+        await calendar.removeEvent(calendarEventId);
+        if (tasks.get(id)?.calendarEventId !== calendarEventId) return;
+        tasks.update(id, { calendarEventId: null, calendarEventStart: null });
+      }),
+  };
 }

@@ -1,0 +1,65 @@
+import { useRef } from 'react';
+import { useApp } from '@/components/app-context';
+import { Icon, notify, notifyFailure, PillButton, Row, useOverlays } from '@/components/ui';
+import { draftEvent, preferredCalendar } from '@/domain/calendar-event';
+import type { LocalTime } from '@/domain/local-time';
+import type { Task } from '@/domain/task';
+import { EventForm } from './event-form';
+import { useCalendarList } from './use-calendar-list';
+
+export function CalendarRow({
+  task,
+  suggestedDue,
+}: {
+  task: Task;
+  suggestedDue: LocalTime | null;
+}) {
+  const { calendarEvents, settings, dates, device } = useApp();
+  const { sheet } = useOverlays();
+  const listCalendars = useCalendarList();
+  // Outlives the sheet, so that a stray swipe doesn't lose what was typed.
+  const typedTitle = useRef('');
+
+  async function add() {
+    const calendar = preferredCalendar(await listCalendars(), settings.getState().calendarId);
+    if (!calendar) return;
+    const draft = draftEvent(task, suggestedDue, device.now());
+    await sheet('Add to Calendar', close => (
+      <EventForm
+        draft={{ ...draft, title: typedTitle.current || draft.title }}
+        calendarName={calendar.title}
+        onTitleEdit={title => (typedTitle.current = title)}
+        onSubmit={event => calendarEvents.add(task, event, calendar.id).then(close)}
+      />
+    ));
+  }
+
+  function remove() {
+    calendarEvents.remove(task).then(
+      () => notify('Event removed'),
+      (error: unknown) => notifyFailure("Couldn't remove the event.", error),
+    );
+  }
+
+  if (!task.calendarEventId) {
+    return (
+      <Row icon="calendar-outline" title="Add to Calendar" onPress={add}>
+        <Icon name="chevron-forward" size={18} tone="secondary" />
+      </Row>
+    );
+  }
+  return (
+    <Row
+      icon="calendar"
+      title="In your calendar"
+      detail={task.calendarEventStart ? dates.localTime(task.calendarEventStart) : undefined}>
+      <PillButton
+        compact
+        look="neutral"
+        title="Remove"
+        aria-label="Remove from Calendar"
+        onPress={remove}
+      />
+    </Row>
+  );
+}
