@@ -1,5 +1,61 @@
+import { takeTurns } from '@/domain/turns';
+import { ALL_CLEAR } from '@/domain/widget-snapshot';
 import type { Core } from './core';
 
-export function createWidgetSync(_core: Core) {
-  return { start(): void {} };
+/** Typing changes a task at every key, and the system rations a widget's redraws. */
+const TYPING_PAUSE_MS = 300;
+
+export function createWidgetSync({ device, tasks, lifetime }: Core) {
+  const inTurn = takeTurns();
+  let shownId: string | undefined;
+  let pause: ReturnType<typeof setTimeout> | undefined;
+
+  const topTask = () => tasks.sorted(tasks.getState()).find(task => task.status === 'open');
+
+  async function publish(): Promise<void> {
+    if (lifetime.hasEnded()) return;
+    const task = topTask();
+    const textOnly = {
+      taskId: task?.id ?? null,
+      title: task?.title ?? ALL_CLEAR,
+      thumbUri: null,
+      updatedAt: new Date(device.now()).toISOString(),
+    };
+    const publishTextOnly = () => device.widget.publish(textOnly, null);
+    if (!task?.thumbUri) return publishTextOnly();
+
+    const { thumbUri } = task;
+    // A lost thumbnail must not leave another task on the home screen.
+    await device.widget
+      .publish({ ...textOnly, thumbUri }, device.files.slices.uriOf(thumbUri))
+      .catch(publishTextOnly);
+  }
+
+  /** A failure never reaches the change that caused it, and the next change tries again. */
+  function publishNow(): Promise<void> {
+    clearTimeout(pause);
+    pause = undefined;
+    shownId = topTask()?.id;
+    return inTurn(publish).catch(() => {});
+  }
+
+  function onTasksChange(): void {
+    if (topTask()?.id !== shownId) return void publishNow();
+    clearTimeout(pause);
+    pause = setTimeout(publishNow, TYPING_PAUSE_MS);
+  }
+
+  return {
+    /** Call it once the tasks have loaded, or the widget would say "All clear" too soon. */
+    start(): void {
+      lifetime.onEnd(tasks.subscribe(onTasksChange));
+      // Timers don't run in the background, where the user is about to see the widget.
+      lifetime.onEnd(device.lifecycle.onChange(() => pause && void publishNow()));
+      lifetime.onEnd(() => {
+        clearTimeout(pause);
+        return inTurn(async () => {});
+      });
+      void publishNow();
+    },
+  };
 }
