@@ -1,5 +1,35 @@
+import { summaryObstacle } from '@/domain/summary';
+import { SUMMARY_LIMIT } from '@/domain/task';
+import { cutText } from '@/domain/text';
 import type { Core } from './core';
 
-export function createSummaries(_core: Core) {
-  return { start(): void {} };
+const TIMEOUT_MS = 10_000;
+
+function withinTimeout(answer: Promise<string>): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The summary timed out')), TIMEOUT_MS);
+    void answer.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+export function createSummaries({ device: { summarizer }, tasks, settings }: Core) {
+  return {
+    /** A request that a restart cut off is offered for Retry: text is only ever sent on a tap. */
+    start(): void {
+      const cutOff = tasks.sorted(tasks.getState()).filter(task => task.summaryState === 'pending');
+      tasks.put(cutOff.map(task => ({ ...task, summaryState: 'failed' })));
+    },
+
+    async summarize(id: string): Promise<void> {
+      const task = tasks.get(id);
+      if (!summarizer || !task?.ocrText || task.summaryState === 'pending') return;
+      const isEnabled = settings.getState().summariesEnabled;
+      if (summaryObstacle(task, { isAvailable: true, isEnabled })) return;
+
+      tasks.update(id, { summaryState: 'pending' });
+      const answer = await withinTimeout(summarizer.summarize(task.ocrText)).catch(() => '');
+      const summary = cutText(answer.trim(), SUMMARY_LIMIT);
+      tasks.update(id, summary ? { summary, summaryState: 'done' } : { summaryState: 'failed' });
+    },
+  };
 }

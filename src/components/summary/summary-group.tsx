@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useApp } from '@/components/app-context';
+import { Label, PillButton, RowGroup } from '@/components/ui';
+import { summaryObstacle } from '@/domain/summary';
+import type { Task } from '@/domain/task';
+
+const HINTS: Record<Task['summaryState'], string> = {
+  none: 'Sends the recognized text, never the image.',
+  done: 'Made from the recognized text.',
+  pending: 'Summarizing…',
+  failed: 'Summary failed. Check your connection.',
+};
+
+export function SummaryGroup({ task }: { task: Task }) {
+  const { summaries, settings, device } = useApp();
+  const isEnabled = useStore(settings, state => state.summariesEnabled);
+  const obstacle = summaryObstacle(task, { isAvailable: device.summarizer !== null, isEnabled });
+  const offersRetry = !obstacle && task.summaryState === 'failed';
+
+  return (
+    <RowGroup title="Summary">
+      {!!task.summary && (
+        <Label selectable className="px-4 py-3">
+          {task.summary}
+        </Label>
+      )}
+      <View className="flex-row items-center gap-3 px-4 py-2">
+        <Label
+          aria-live="polite"
+          variant="small"
+          tone={offersRetry ? 'danger' : 'secondary'}
+          className="flex-1">
+          {obstacle ?? HINTS[task.summaryState]}
+        </Label>
+        <PillButton
+          compact
+          title={offersRetry ? 'Retry' : 'Summarize'}
+          disabled={obstacle !== null}
+          busy={task.summaryState === 'pending'}
+          onPress={() => void summaries.summarize(task.id)}
+        />
+      </View>
+    </RowGroup>
+  );
+}
