@@ -1,13 +1,30 @@
 import { registerRootComponent } from 'expo';
 import { Root } from '../app/root';
+import { showDesk } from './panel/desk';
+import { acceptDroppedImages } from './panel/incoming-images';
 import { startPhone } from './phone/start-phone';
+import { sampleScreenshots } from './samples/samples';
 import './system-ui/system.css';
 
 async function showApp() {
   const query = new URLSearchParams(location.search);
-  const phone = await startPhone(query.get('link'));
+  const phone = await startPhone({
+    launchLink: query.get('link'),
+    firstScreenshots: query.get('samples') === 'none' ? [] : sampleScreenshots(Date.now()),
+  });
   registerRootComponent(() => <Root device={phone.device} />);
+  window.device = phone.device;
   window.phone = phone.handles;
+  if (frameElement) parent.connectPanel?.(phone);
 }
 
-void showApp();
+const wide = matchMedia('(min-width: 700px)');
+acceptDroppedImages();
+
+if (wide.matches && !frameElement) {
+  showDesk();
+} else {
+  void showApp();
+  // The wide layout narrows by CSS alone, but a running app can't move into its frame.
+  if (!frameElement) wide.addEventListener('change', () => location.reload());
+}

@@ -26,10 +26,10 @@ const newestFirst = (one: Photo, other: Photo) =>
   other.createdAt - one.createdAt || Number(other.assetId) - Number(one.assetId);
 
 /** What the Photos app holds, whatever Tearoff may see of it. */
-export async function loadCameraRoll() {
+export async function loadCameraRoll(firstScreenshots: NewScreenshot[]) {
   const [images, state] = await Promise.all([
     openPackedFolder('photos'),
-    loadSaved('camera-roll', { photos: new Map<string, Photo>(), nextId: 1001 }),
+    loadSaved('camera-roll', { photos: new Map<string, Photo>(), nextId: 1001, untouched: true }),
   ]);
   const all = () => [...state.getState().photos.values()];
   let { nextId } = state.getState();
@@ -62,9 +62,17 @@ export async function loadCameraRoll() {
     for (const photo of after) unused.delete(photo.image);
 
     const photos = new Map(after.sort(newestFirst).map(photo => [photo.assetId, photo]));
-    await state.save({ photos, nextId });
+    await state.save({ photos, nextId, untouched: false });
     await images.remove([...unused]);
   }
+
+  async function addScreenshots(shots: NewScreenshot[]) {
+    const numbered = shots.map(shot => ({ ...shot, assetId: String(nextId++) }));
+    await change([], await storeImages(numbered));
+    return numbered.map(shot => shot.assetId);
+  }
+
+  if (state.getState().untouched) await addScreenshots(firstScreenshots);
 
   return {
     state,
@@ -74,11 +82,7 @@ export async function loadCameraRoll() {
     bytesOf: (photo: Photo) => images.read(photo.image),
     urlOf: (photo: Photo) => images.urlOf(photo.image),
     handles: {
-      async addScreenshots(shots: NewScreenshot[]) {
-        const numbered = shots.map(shot => ({ ...shot, assetId: String(nextId++) }));
-        await change([], await storeImages(numbered));
-        return numbered.map(shot => shot.assetId);
-      },
+      addScreenshots,
       /** Another file takes over an id, as happens on Android. */
       async replaceScreenshot(assetId: string, shot: NewScreenshot & { fileName: string }) {
         await change([assetId], await storeImages([{ ...shot, assetId }]));

@@ -15,7 +15,7 @@ import { createSummarizer } from '../stand-ins/summarizer';
 import { createSystem } from '../stand-ins/system';
 import { loadWidget } from '../stand-ins/widget';
 import { showSystemSettings } from '../system-ui/access-settings';
-import { loadCameraRoll } from './camera-roll';
+import { loadCameraRoll, type NewScreenshot } from './camera-roll';
 import { loadConditions } from './conditions';
 import { erasePackedFolders } from './packed-folder';
 
@@ -34,13 +34,22 @@ async function finishReset() {
   sessionStorage.removeItem(RESET_FLAG);
 }
 
+interface Launch {
+  launchLink: string | null;
+  /** What the library holds at the first launch. */
+  firstScreenshots: NewScreenshot[];
+}
+
 /** Builds the device that the app is given, and the handles that play the rest of the phone. */
-export async function startPhone(launchLink: string | null) {
+export async function startPhone({ launchLink, firstScreenshots }: Launch) {
   await finishReset();
   const lifecycle = createLifecycle();
   const links = createLinks(lifecycle, launchLink);
   const conditions = await loadConditions();
-  const [roll, files] = await Promise.all([loadCameraRoll(), loadFiles(conditions)]);
+  const [roll, files] = await Promise.all([
+    loadCameraRoll(firstScreenshots),
+    loadFiles(conditions),
+  ]);
   const [photos, calendar, widget] = await Promise.all([
     loadPhotoLibrary(roll, conditions, lifecycle),
     loadCalendar(conditions, lifecycle),
@@ -96,5 +105,7 @@ declare global {
   interface Window {
     /** For scripts. It appears once the stand-ins are ready. */
     phone?: PhoneHandles;
+    /** What the app was given, on the app's own page, for checking the stand-ins themselves. */
+    device?: Device;
   }
 }

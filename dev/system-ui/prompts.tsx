@@ -63,3 +63,11 @@ export function confirmDeletion(count: number, previews: string[], recoverable: 
     { deny: ["Don't Allow", false], allow: ['Delete', true] },
   );
 }
+
+export function confirmReset() {
+  return ask(
+    'Reset this phone?',
+    <p>Its tasks, events and added screenshots are erased, as for a fresh install.</p>,
+    { deny: ['Cancel', false], allow: ['Reset', true] },
+  );
+}
