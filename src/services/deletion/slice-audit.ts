@@ -1,0 +1,55 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import { causeOf } from '@/domain/failure';
+import type { FileIdentity } from '@/domain/screenshot';
+import type { Task } from '@/domain/task';
+import { tasksSlicedFrom, type TasksState } from '@/stores/tasks';
+import type { Core } from '../core';
+
+/** By task id. Null until the slices folder has been read. */
+type HasFile = ReadonlyMap<string, boolean> | null;
+
+interface AuditState {
+  hasFile: HasFile;
+  /** Why the folder couldn't be read. */
+  failure: string | null;
+}
+
+/** The tasks from this screenshot whose slice is really there, or null while that isn't known. */
+export function savedSlicesOf(
+  source: FileIdentity,
+  tasks: TasksState,
+  hasFile: HasFile,
+): readonly Task[] | null {
+  const sliced = tasksSlicedFrom(tasks, source);
+  if (!hasFile || sliced.some(task => !hasFile.has(task.id))) return null;
+  return sliced.filter(task => hasFile.get(task.id));
+}
+
+export type SliceAudit = ReturnType<typeof createSliceAudit>;
+
+/** Checks the tasks against the slices folder, since a task alone doesn't make an original safe. */
+export function createSliceAudit({ device, tasks, removals, withSlices }: Core) {
+  const result = createStore<AuditState>(() => ({ hasFile: null, failure: null }));
+
+  async function readFolder(): Promise<void> {
+    const names = new Set(await device.files.slices.names());
+    const hasFile = new Map<string, boolean>();
+    tasks.getState().byId.forEach(task => hasFile.set(task.id, names.has(task.sliceUri)));
+    removals.getState().taskIds.forEach(id => hasFile.set(id, false));
+    if (!shallow<HasFile>(hasFile, result.getState().hasFile)) {
+      result.setState({ hasFile, failure: null });
+    }
+  }
+
+  return {
+    result,
+    /** Never rejects: a failure shows in `result`. */
+    run: (): Promise<void> =>
+      withSlices(readFolder).catch((error: unknown) =>
+        result.setState({ hasFile: null, failure: causeOf(error) }),
+      ),
+    savedFrom: (source: FileIdentity) =>
+      savedSlicesOf(source, tasks.getState(), result.getState().hasFile),
+  };
+}
