@@ -1,50 +1,73 @@
-import { casual, GB } from 'chrono-node/en';
-import { findPhoneNumbersInText, isSupportedCountry } from 'libphonenumber-js';
-
-import { toLocalTime, type LocalTime } from '../local-time';
-import type { Detail, DetailContext } from './detail';
+import type { LocalTime } from '../local-time';
+import { findAddresses } from './addresses';
+import { findAmounts } from './amounts';
+import { findCodes } from './codes';
+import { findDates, type FoundDate } from './dates';
+import type { Detail, DetailContext, Found } from './detail';
 import { findLinks } from './links';
 import { readLocale } from './locale';
+import { findPhones } from './phones';
+import { claim, tidy } from './text';
 
-const AMOUNT = /[$€£](\d[\d,]*(?:\.\d\d)?)/g;
-const CODE = /\b((?:pickup )?code|reference|password)(?: is|:)?\s([A-Z-]*\d[\w-]{3,})/gi;
-const ADDRESS = /\b\d{1,5} [A-Z]\w+ (?:Street|Road|Lane|Avenue)\b/g;
+/** A price list or a timetable would bury everything else. */
+const MAX_OF_A_KIND = 6;
 
-export function findDetails(text: string, { takenAt, locale }: DetailContext): Detail[] {
-  const { region } = readLocale(locale);
-  const dates = (region === 'US' ? casual : GB).parse(text, takenAt, { forwardDate: true });
-  const phones = findPhoneNumbersInText(text, isSupportedCountry(region) ? region : undefined);
-  return [
-    ...[...text.matchAll(AMOUNT)].map(([text, number = '']): Detail => ({
-      kind: 'amount',
-      value: number.replace(/,/g, ''),
-      text,
-    })),
-    ...[...text.matchAll(CODE)].map(([, label, value = '']): Detail => ({
-      kind: 'code',
-      value,
-      text: value,
-      label,
-    })),
-    ...dates.map(({ start, text }): Detail => ({
-      kind: 'date',
-      value: toLocalTime(start.date(), start.isCertain('hour')),
-      text,
-    })),
-    ...[...text.matchAll(ADDRESS)].map(([text]): Detail => ({
-      kind: 'address',
-      value: text,
-      text,
-    })),
-    ...findLinks(text),
-    ...phones.map(({ number, startsAt, endsAt }): Detail => ({
-      kind: 'phone',
-      value: number.number,
-      text: text.slice(startsAt, endsAt),
-    })),
-  ];
+/** The surest rules go first and claim their part, so an order number is never also a phone number. */
+export function scan(recognized: string, context: DetailContext) {
+  const locale = readLocale(context.locale);
+  let text = tidy(recognized);
+  const take = (found: Found[]) => {
+    text = claim(text, found);
+    return found;
+  };
+
+  const links = take(findLinks(text));
+  const amounts = take(findAmounts(text, locale.language));
+  const codes = take(findCodes(text));
+  const addresses = take(findAddresses(text));
+  const phones = take(findPhones(text, locale.region));
+  const dates = findDates(text, context.takenAt, locale);
+  const due: FoundDate | undefined = dates.find(date => date.fitness > 0);
+  return { links, amounts, codes, addresses, phones, dates, due };
+}
+
+/** What can be acted on in a text, the most useful first. */
+export function findDetails(text: string, context: DetailContext): Detail[] {
+  const { amounts, codes, addresses, links, phones, dates, due } = scan(text, context);
+  const details: Detail[] = [];
+  for (const found of [
+    ...amounts,
+    ...codes,
+    ...(due ? [due] : []),
+    ...addresses,
+    ...links,
+    ...phones,
+    ...dates,
+  ]) {
+    const { kind, value, text, label } = found;
+    const sameKind = details.filter(detail => detail.kind === kind);
+    if (sameKind.length < MAX_OF_A_KIND && !sameKind.some(detail => repeats(found, detail))) {
+      details.push({ kind, value, text, ...(label && { label }) });
+    }
+  }
+  return details;
 }
 
 export function suggestDue(text: string, context: DetailContext): LocalTime | null {
-  return findDetails(text, context).find(detail => detail.kind === 'date')?.value ?? null;
+  return scan(text, context).due?.value ?? null;
+}
+
+function repeats({ kind, value }: Detail, earlier: Detail): boolean {
+  switch (kind) {
+    case 'amount':
+      return Number(value) === Number(earlier.value);
+    // A day adds nothing to that day with a time, nor a street to its whole address.
+    case 'date':
+    case 'address':
+      return earlier.value.startsWith(value) && !/\d/.test(earlier.value.charAt(value.length));
+    case 'email':
+      return value.toLowerCase() === earlier.value.toLowerCase();
+    default:
+      return value === earlier.value;
+  }
 }

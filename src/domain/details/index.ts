@@ -1,4 +1,5 @@
 export type { Detail, DetailContext, DetailKind } from './detail';
 export { findDetails, suggestDue } from './find-details';
 export { gistOf } from './gist';
-export { linkOf, splitLinks } from './links';
+export { splitLinks } from './links';
+export { linkOf } from './urls';

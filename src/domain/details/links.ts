@@ -1,31 +1,94 @@
 import { find } from 'linkifyjs';
 
-import type { Detail, Found } from './detail';
+import type { Found, Span } from './detail';
+import { anyOf, matchesOf, pattern, tidy } from './text';
+import { linkOf } from './urls';
 
+const MAX_LINK_LENGTH = 2048;
+
+// With no "www" or path to vouch for it, "notes.md" is a file and "thanks.love" a missed space.
+const EVERYDAY_ENDING = pattern`\.(?!${anyOf('md py sh rs so ps am pm')}$)${anyOf(`
+  [a-z]{2} com org net edu gov int info biz app dev shop store online site xyz tech blog cloud
+`)}$`;
+
+/** Links and email addresses, also those that wrap over lines. */
 export function findLinks(text: string): Found[] {
-  return find(text, { defaultProtocol: 'https' })
-    .map(({ type, value, href, start, end }): Found => {
-      const isEmail = type === 'email';
-      return {
-        kind: isEmail ? 'email' : 'link',
-        value: isEmail ? value : href,
-        text: value,
-        start,
-        end,
-      };
-    })
-    .filter(linkOf);
+  const links: Found[] = [];
+  let position = 0;
+  for (const word of matchesOf(text, /\S+/)) {
+    if (word.start < position || !/:\/\/|[^.]\.[^\d.]{2}|www\.|.@/i.test(word.text)) continue;
+    position = endOfWrapped(text, word);
+    links.push(...linksIn(text, { start: word.start, end: position }));
+  }
+  return links;
 }
 
-/** The only way from recognized text to a URL: http, https, mailto or tel, or else null. */
-export function linkOf({ kind, value }: Pick<Detail, 'kind' | 'value'>): string | null {
-  if (kind === 'link' && /^https?:\/\/[\w.:/?#&=%~+-]+$/i.test(value)) return value;
-  if (kind === 'email' && /^[\w.+-]+@[\w.-]+$/.test(value)) return `mailto:${value}`;
-  if (kind === 'phone' && /^\+?\d+$/.test(value)) return `tel:${value}`;
-  return null;
+function endOfWrapped(text: string, word: Span): number {
+  let { end } = word;
+  let link = text.slice(word.start, end);
+  while (link.length < MAX_LINK_LENGTH) {
+    const [wrapped, next = '', more] =
+      /^ ?\n(\S+)(?=( +\S)|)/.exec(text.slice(end, end + 200)) ?? [];
+    if (!wrapped || !continues(link, next, !more)) break;
+    link += next;
+    end += wrapped.length;
+  }
+  return end;
 }
 
-export interface TextRun {
+function continues(link: string, next: string, fillsLine: boolean): boolean {
+  if (/^(https?:|www\.|and\/or$|[$€£#(+]|\d\d?[:.]\d\d$|\d+([/.]\d+){2}\W?$)/i.test(next))
+    return false;
+  if (/(:\/\/|www\.|[-_=&%@])$/i.test(link)) return true;
+  if (/^[\w.+-]+@|^[\w.-]+\.(com|org|net|[a-z]{2})(\/|$)/i.test(next)) {
+    return /(\/\/|www\.|@)[\w-]+\.$/i.test(link) && !next.includes('@');
+  }
+  if (/^\.?(com|org|net)(\/|\W?$)/.test(next)) return link.endsWith('.') !== next.startsWith('.');
+  if (!/\/|www\./i.test(link)) return false;
+  if (/^[/?&]\w|\w[=&%_]\w|[a-z]{2}\/\w|\w\/[a-z]{4}/i.test(next)) return true;
+  // A plain word could begin a new sentence, so only something like an id or a slug joins.
+  const isId = /^(?=.*\d)[\w-]{5,}\.?$/.test(next) && (fillsLine || /[a-z]/i.test(next));
+  if (link.endsWith('/')) return isId || (fillsLine && /^[a-z]+([-.][a-z\d]+)+\/?$/.test(next));
+  return isId && link.length >= 28 && /\w$/.test(link) && /[a-z]/.test(next);
+}
+
+function linksIn(text: string, { start, end }: Span): Found[] {
+  if (end - start > MAX_LINK_LENGTH) return [];
+  const offsets = matchesOf(text.slice(start, end), /\S/).map(character => start + character.start);
+  const joined = text
+    .slice(start, end)
+    .replace(/\s/g, '')
+    .replace(/^(mailto:|[\w-]+[:.](?=https?:)|[\w-]+:(?=www\.))/i, label =>
+      ' '.repeat(label.length),
+    );
+
+  return find(joined, { defaultProtocol: 'https' }).flatMap(link => {
+    const isEmail = link.type === 'email';
+    const found: Found = {
+      kind: isEmail ? 'email' : 'link',
+      value: isEmail ? link.value : link.href,
+      text: link.value,
+      start: offsets[link.start] ?? start,
+      end: (offsets[link.end - 1] ?? end) + 1,
+    };
+    const isFragment = /[\w@/$#-]$/.test(joined.charAt(link.start - 1));
+    const isCutShort = /…|\/.*\w\.{3}$/.test(joined.slice(link.start));
+    return !isFragment && !isCutShort && (isEmail || looksLikeSite(link.value)) && linkOf(found)
+      ? [found]
+      : [];
+  });
+}
+
+function looksLikeSite(written: string): boolean {
+  const [, scheme, host = '', path] = /^(\w+:\/\/)?([^/?#:]*)(\/\w)?/.exec(written) ?? [];
+  if (/[-_]\.|\.-/.test(host)) return false;
+  if (scheme) return host.includes('.') || host === 'localhost';
+  if (path || /^www\./i.test(host)) return true;
+  const startsSentence = /\.[A-Z][a-z]$/.test(host);
+  return EVERYDAY_ENDING.test(host) && !startsSentence && /[a-z].+\.|\.com?$/i.test(host);
+}
+
+interface TextRun {
   text: string;
   url: string | null;
 }
@@ -34,7 +97,7 @@ export interface TextRun {
 export function splitLinks(text: string): TextRun[] {
   const runs: TextRun[] = [];
   let position = 0;
-  for (const link of findLinks(text)) {
+  for (const link of findLinks(tidy(text))) {
     runs.push({ text: text.slice(position, link.start), url: null });
     runs.push({ text: text.slice(link.start, link.end), url: linkOf(link) });
     position = link.end;

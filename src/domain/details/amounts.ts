@@ -1,0 +1,88 @@
+import type { Found } from './detail';
+import { anyOf, around, LETTER, matchesOf, pattern, rankBy, withoutOverlaps, words } from './text';
+
+const CURRENCY = anyOf(`
+  (?:US|CA?|AU?|NZ|HK|MX|R|S)?[$] [€£¥₹₩₺₽₪₱₫฿₦₴円] USD EUR GBP INR CAD AUD NZD CHF JPY CNY SEK NOK DKK
+  PLN CZK HUF BRL MXN ZAR SGD HKD AED SAR MYR IDR THB NGN KES zł Kč
+`);
+const CURRENCY_BEFORE = pattern`(?<![${LETTER}])(?:${CURRENCY}|(?:Rs|Rp|kr)\.?|RM(?!\s)) {0,2}$`;
+const CURRENCY_AFTER = pattern`^(?:[,.]-)? ?${anyOf(`
+  ${CURRENCY} kr euros? dollars? bucks quid rupees reais pesos
+`)}(?![${LETTER}\d])`;
+
+// 1 054,30 and 1'200.50; then 1,23,450.00, 1.249,90 and 84.20, with a stray space before the cents.
+const NUMBER =
+  /(?<![\d:/]|\d[.,])(?:\d{1,3}(?:[ ']\d{3}(?!\d)){1,3}(?:[.,]\d\d)?|\d+(?:[.,]\d+)*(?:(?:\. | \.)\d\d(?= *$))?)/m;
+
+const TOTAL = words(`
+  total amount balance due pay owe payable betrag gesamt[a-z]* rechnungsbetrag summe zahlen montant
+  régler payer importe pagar bedrag totaal betalen importo totale valor
+`);
+const NAMES_TOTAL = pattern`${TOTAL}`;
+const ENDS_IN_TOTAL = pattern`${TOTAL}(?: is| of)?[ :]*$`;
+const NAMES_PART = pattern`${words(`
+  sub~?total tax vat gst mwst tva iva btw shipping delivery fee tip discount saved? was previous last
+  min minimum available avl limit
+`)}`;
+const NOT_A_PRICE = pattern`^(?:[a-z%]|:\d| ?${words('million billion trillion bn mio mrd crore')})`;
+const MISREAD_ICON = /(^|\n)[$£€]\d\)$|¥ ?\d\D?$/;
+const PER_UNIT = /^ ?\/ ?(kwh|kg|g|l|lb|oz|km|mi|min|gal|100 ?\w+)\b/i;
+
+/** Sums of money, totals first. */
+export function findAmounts(text: string, language: string): Found[] {
+  const amounts = matchesOf(text, NUMBER).flatMap(number => {
+    const preceding = text.slice(Math.max(0, number.start - 6), number.start);
+    const following = text.slice(number.end, number.end + 16);
+    const [prefix = ''] = CURRENCY_BEFORE.exec(preceding) ?? [];
+    const [suffix = ''] = CURRENCY_AFTER.exec(following) ?? [];
+    const rest = following.slice(suffix.length);
+    if (number.text.length > 16 || NOT_A_PRICE.test(rest) || PER_UNIT.test(rest)) return [];
+
+    const hasCents = /[.,]\d\d$/.test(number.text);
+    const spans = [];
+    if (prefix) spans.push({ start: number.start - prefix.length, end: number.end });
+    // In "Table 4 € 27,50" the sign belongs to the second number.
+    if (suffix && (hasCents || !/^ \d+[.,]\d\d(?![.\d])/.test(rest))) {
+      spans.push({ start: number.start, end: number.end + suffix.length });
+    }
+    if (hasCents && /\bR ?$/.test(preceding))
+      spans.push({ start: text.lastIndexOf('R', number.start), end: number.end });
+    if (hasCents && /^ *(\n|$)/.test(rest) && isBareTotal(number.text, around(text, number).lead)) {
+      spans.push(number);
+    }
+    if (spans.length === 0 || MISREAD_ICON.test(preceding + number.text + following.charAt(0)))
+      return [];
+    // In English, "$3.459" is a price of fuel and not thousands of dollars.
+    const hasMills = language === 'en' && /^[$£]/.test(prefix) && /^\d+\.\d{3}$/.test(number.text);
+    const value = hasMills ? number.text : toDecimal(number.text);
+    if (!value) return [];
+    return spans.map(({ start, end }): Found => ({
+      kind: 'amount',
+      value,
+      text: text.slice(start, end),
+      start,
+      end,
+    }));
+  });
+
+  return rankBy(withoutOverlaps(amounts), amount => {
+    const label = around(text, amount).lead.split(/\d/).pop() ?? '';
+    return NAMES_PART.test(label) ? -1 : Number(NAMES_TOTAL.test(label));
+  });
+}
+
+/** "Total 84.20" needs no sign, but "Due 12.05" may be a day. */
+function isBareTotal(number: string, lead: string): boolean {
+  const mayBeDay = /^\d\d?\.(0\d|1[0-2])$/.test(number) && /^\W*due\W*$/i.test(lead);
+  return !mayBeDay && ENDS_IN_TOTAL.test(lead);
+}
+
+/** The last mark is the decimal one unless three digits follow it, so no region is needed. */
+function toDecimal(written: string): string | null {
+  const [, whole, , cents] =
+    /^(\d+|[1-9]\d{0,2}([.,])(?:\d{2,3}\2)*\d{3})(?:[.,](\d\d?))?$/.exec(
+      written.replace(/[ ']/g, ''),
+    ) ?? [];
+  if (!whole || !/[1-9]/.test(written)) return null;
+  return whole.replace(/\D/g, '') + (cents ? `.${cents}` : '');
+}

@@ -1,0 +1,81 @@
+import { isWeekdayOnly, type Mention } from './date-mentions';
+import type { DateRole } from './date-roles';
+import { WEEKDAY } from './english-dates';
+import { anyOf, LETTER, pattern, words, type Surroundings } from './text';
+import { ODD_MINUTE } from './times';
+
+const NOW = pattern`^${anyOf('now jetzt maintenant ahora nu ora adesso agora nyt sekarang')}$`;
+const AGO = pattern`${words('ago geleden fa sedan il~y~a hace vor(?=~\\d+~[a-z])')}`;
+const VAGUE = pattern`^(?:the )?(?:this|next|last|past) ?(?:\d+ )?(?:week|month|year|quarter|day|hour)s?$|weekday|^(?:on )?weekend$|\b(?:a|few) (?:sec|min)|^[+-]`;
+const DURATION = pattern`^${words('for after für pendant pour por durante voor per')}`;
+const FRACTION = /^\d\d?\/\d\d?$/;
+const INTRODUCES_DAY = pattern`${words('on for this next from you date (?<!\\d~)am le el op dia datum fecha')}[ :]*$`;
+const MEASURE = pattern`^ ?${words('cups? tsp tbsp teaspoons? tablespoons? inch(?:es)? lbs? oz miles? of off price stars? mile hours?')}`;
+const CARD_EXPIRY = /\b(visa|mastercard|amex|card)\b.*\b(exp\w*|thru)\W*$/i;
+const SHORT_WORD = pattern`^[${LETTER}]{2,3}\.?$`;
+const VERSION = /\b(v|version|build|ios|android)\.? ?$/i;
+const NAMED_DAY = pattern`${words('happy black cyber throwback')} $`;
+const SALES_TALK = pattern`${words('order shop buy join up start started try download subscribe save apply us are~you usa')} $`;
+// "Guten Morgen" and "por la mañana" are mornings, not tomorrow.
+const MORNING = pattern`${words('guten goede la esta')} (?:morgen|mañana)$`;
+const DAY_TO_DAY = pattern`${WEEKDAY} ?- ?${WEEKDAY}`;
+const CALLED_OFF = pattern`^ (?:has been|was|is) ${words('moved rescheduled postponed cancell?ed')}`;
+
+/** Whether words that read as a date are really prose, a number, or part of an app's own screen. */
+export function isNoise(
+  mention: Mention,
+  near: Surroundings,
+  role: DateRole,
+  takenAt: Date,
+): boolean {
+  const { text, first, last } = mention;
+  const isIntroduced = role !== 'plain' || INTRODUCES_DAY.test(near.lead) || /^on /i.test(text);
+
+  if (NOW.test(text) || AGO.test(text) || VAGUE.test(text) || VERSION.test(near.before))
+    return true;
+  if (MORNING.test(near.before + text) || CALLED_OFF.test(near.after)) return true;
+  if (DURATION.test(text))
+    return !/\b(valid|held|hold it|available|kept) $/i.test(near.before) || first.isCertain('hour');
+  if (FRACTION.test(text))
+    return (
+      !isIntroduced ||
+      text === '24/7' ||
+      MEASURE.test(near.after) ||
+      CARD_EXPIRY.test(`${near.above} ${near.before}`)
+    );
+  if (
+    /^today$/i.test(text) &&
+    (SALES_TALK.test(near.before) ||
+      /^'s/i.test(near.after) ||
+      (text === 'Today' && !isIntroduced && /^,? [a-z]/.test(near.after)))
+  )
+    return true;
+
+  if (isWeekdayOnly(mention)) {
+    const isOpeningHours =
+      (last && last.get('weekday') !== first.get('weekday')) ||
+      DAY_TO_DAY.test(near.before.slice(-12) + text + near.after.slice(0, 12));
+    if ((isOpeningHours && role !== 'event') || NAMED_DAY.test(near.before)) return true;
+    // "Sun cream", "so gut"
+    if (SHORT_WORD.test(text) && (!isIntroduced || /\b(the|el) $/i.test(near.before))) return true;
+  }
+  return !isIntroduced && isStamp(mention, near, takenAt);
+}
+
+/** "Today 9:12 AM" above a message, "Monday" above a list, "Today" in a tab bar. */
+function isStamp(mention: Mention, near: Surroundings, takenAt: Date): boolean {
+  const { text, first } = mention;
+  const isOver = first.isCertain('day') && first.date() <= takenAt;
+  const isTab =
+    /^[A-Z]\w+$/.test(text) && /^\W*([A-Z][a-z]+\W*){2,6}$/.test(near.before + near.after);
+  if (isTab && isOver) return true;
+  if (!near.isAlone) return false;
+
+  const hasClock = /\d:\d\d/.test(text + near.after);
+  if (!isWeekdayOnly(mention)) {
+    const isNumbered = /\d/.test(text.replace(/\d\d?[:.]\d\d/, ''));
+    return isOver && !isNumbered && (!hasClock || first.isCertain('hour'));
+  }
+  if (hasClock) return ODD_MINUTE.test(text + near.after);
+  return !/[\d ]/.test(text) && !/^\d\d?(:\d[05]| ?[ap]m)/i.test(near.below);
+}
