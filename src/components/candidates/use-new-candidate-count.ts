@@ -1,13 +1,14 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/app-context';
+import { isNewSince } from '@/domain/import-rules';
+import { useCandidates } from './use-candidates';
 
 export function useNewCandidateCount(): number {
-  const { screenshots, settings } = useApp();
-  const lastVisit = useStore(settings, state => state.lastCandidatesVisit);
-  return useStore(
-    screenshots,
-    state =>
-      screenshots.sorted(state).filter(shot => shot.status === 'new' && shot.importedAt > lastVisit)
-        .length,
+  const lastVisit = useStore(useApp().settings, state => state.lastCandidatesVisit);
+  const toReview = useCandidates('toReview');
+  return useMemo(
+    () => toReview.filter(shot => isNewSince(shot, lastVisit)).length,
+    [toReview, lastVisit],
   );
 }
