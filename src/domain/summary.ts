@@ -16,3 +16,8 @@ export function summaryObstacle(
   }
   return null;
 }
+
+/** A request that was cut off is offered for Retry: text is only ever sent on a tap. */
+export function withoutPendingSummary(task: Task): Task {
+  return task.summaryState === 'pending' ? { ...task, summaryState: 'failed' } : task;
+}

@@ -1,4 +1,4 @@
-import { summaryObstacle } from '@/domain/summary';
+import { summaryObstacle, withoutPendingSummary } from '@/domain/summary';
 import { SUMMARY_LIMIT } from '@/domain/task';
 import { cutText } from '@/domain/text';
 import type { Core } from './core';
@@ -14,10 +14,9 @@ function withinTimeout(answer: Promise<string>): Promise<string> {
 
 export function createSummaries({ device: { summarizer }, tasks, settings }: Core) {
   return {
-    /** A request that a restart cut off is offered for Retry: text is only ever sent on a tap. */
     start(): void {
       const cutOff = tasks.sorted(tasks.getState()).filter(task => task.summaryState === 'pending');
-      tasks.put(cutOff.map(task => ({ ...task, summaryState: 'failed' })));
+      tasks.put(cutOff.map(withoutPendingSummary));
     },
 
     async summarize(id: string): Promise<void> {

@@ -1,0 +1,66 @@
+import { fileNamesOf } from '@/domain/backup-manifest';
+import { withoutPendingSummary } from '@/domain/summary';
+import type { Task } from '@/domain/task';
+import type { PickedFile } from '@/native/pickers';
+import type { Core } from '../core';
+import { openBackupFile } from './backup-file';
+import { forEachFile, type OnProgress } from './progress';
+
+export interface ImportCounts {
+  added: number;
+  alreadyHere: number;
+}
+
+/**
+ * Adds the tasks and files that this phone lacks. Everything is unpacked and checked before the
+ * first of them moves in, so a bad backup changes nothing.
+ */
+export async function importBackup(
+  { device: { files }, tasks, removals }: Core,
+  picked: PickedFile,
+  onProgress: OnProgress,
+): Promise<ImportCounts> {
+  const unpacked = new Map<string, string>();
+
+  async function unpack(name: string, bytes: Uint8Array): Promise<void> {
+    const writer = await files.createTemporary(name);
+    unpacked.set(name, writer.uri);
+    try {
+      writer.write(bytes);
+    } finally {
+      await writer.close();
+    }
+  }
+
+  async function moveIn(added: Task[]): Promise<void> {
+    // An unfinished deletion of the same task would otherwise remove it again.
+    const addedIds = new Set(added.map(task => task.id));
+    removals.update({ taskIds: removals.getState().taskIds.filter(id => !addedIds.has(id)) });
+    try {
+      for (const [name, uri] of unpacked) await files.slices.keep(uri, name);
+      await tasks.insert(added.map(withoutPendingSummary));
+    } catch (error) {
+      for (const name of unpacked.keys()) await files.slices.remove(name);
+      throw error;
+    }
+    unpacked.clear();
+  }
+
+  const reader = await files.openReader(picked.uri);
+  try {
+    const backup = await openBackupFile(reader, picked.name);
+    const present = new Set(await files.slices.names());
+    const lacking = backup.tasks.flatMap(fileNamesOf).filter(name => !present.has(name));
+    await forEachFile(lacking, onProgress, async name => {
+      const bytes = await backup.readFile(name);
+      if (bytes) await unpack(name, bytes);
+    });
+
+    const added = backup.tasks.filter(task => !tasks.get(task.id));
+    await moveIn(added);
+    return { added: added.length, alreadyHere: backup.tasks.length - added.length };
+  } finally {
+    reader.close();
+    for (const uri of unpacked.values()) await files.discard(uri);
+  }
+}
