@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useApp } from '@/components/app-context';
-import { Icon, notify, notifyFailure, PillButton, Row, useOverlays } from '@/components/ui';
+import { Disclosure, notify, notifyFailure, PillButton, Row, useOverlays } from '@/components/ui';
 import { draftEvent, preferredCalendar } from '@/domain/calendar-event';
 import type { LocalTime } from '@/domain/local-time';
 import type { Task } from '@/domain/task';
@@ -44,7 +44,7 @@ export function CalendarRow({
   if (!task.calendarEventId) {
     return (
       <Row icon="calendar-outline" title="Add to Calendar" onPress={add}>
-        <Icon name="chevron-forward" size={18} tone="secondary" />
+        <Disclosure />
       </Row>
     );
   }

@@ -1,5 +1,6 @@
 export { Banner } from './banner';
 export { Chips } from './chips';
+export { Disclosure } from './disclosure';
 export { EmptyMessage, EmptyState, LoadingState } from './empty-state';
 export { Icon, type IconName } from './icon';
 export { IconButton } from './icon-button';
