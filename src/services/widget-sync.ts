@@ -1,3 +1,4 @@
+import type { Task } from '@/domain/task';
 import { takeTurns } from '@/domain/turns';
 import { ALL_CLEAR } from '@/domain/widget-snapshot';
 import type { Core } from './core';
@@ -7,7 +8,7 @@ const TYPING_PAUSE_MS = 300;
 
 export function createWidgetSync({ device, tasks, lifetime }: Core) {
   const inTurn = takeTurns();
-  let shownId: string | undefined;
+  let shown: Task | undefined;
   let pause: ReturnType<typeof setTimeout> | undefined;
 
   const topTask = () => tasks.sorted(tasks.getState()).find(task => task.status === 'open');
@@ -35,12 +36,14 @@ export function createWidgetSync({ device, tasks, lifetime }: Core) {
   function publishNow(): Promise<void> {
     clearTimeout(pause);
     pause = undefined;
-    shownId = topTask()?.id;
+    shown = topTask();
     return inTurn(publish).catch(() => {});
   }
 
   function onTasksChange(): void {
-    if (topTask()?.id !== shownId) return void publishNow();
+    const top = topTask();
+    const hasRecognizedTitle = !top?.titleEdited && top?.title !== shown?.title;
+    if (top?.id !== shown?.id || hasRecognizedTitle) return void publishNow();
     clearTimeout(pause);
     pause = setTimeout(publishNow, TYPING_PAUSE_MS);
   }
