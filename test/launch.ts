@@ -1,6 +1,7 @@
 import type { Device } from '@/native/device';
 import { type App, createApp } from '@/services/create-app';
 import type { SliceRequest } from '@/services/save-slice';
+import { createFakeDevice } from './fake-device';
 
 const running: App[] = [];
 afterEach(() => running.splice(0).forEach(app => void app.stop()));
@@ -31,4 +32,17 @@ export async function slice(
   } finally {
     await opened.image.close();
   }
+}
+
+/** A running app whose tasks, top one first, each come from a screenshot with that text. */
+export async function launchWithTasks(texts: number | string[], device = createFakeDevice()) {
+  const lines =
+    typeof texts === 'number'
+      ? Array.from({ length: texts }, (_, index) => `Bill ${index}`)
+      : texts;
+  const sources = lines.map(line => device.photos.add({ text: { 500: line } }));
+  const app = await launch(device);
+  for (const source of sources.toReversed()) await slice(app, source);
+  await settle();
+  return { device, app, sources, tasks: app.tasks.sorted(app.tasks.getState()) };
 }
