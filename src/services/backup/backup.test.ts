@@ -1,0 +1,109 @@
+import { strToU8, unzipSync, zipSync } from 'fflate';
+import { createFakeDevice } from '../../../test/fake-device';
+import { launch, launchWithTasks } from '../../../test/launch';
+
+const ignoreProgress = () => {};
+
+async function exportFrom(app) {
+  const share = jest.spyOn(app.device.system, 'share');
+  await app.backup.share(ignoreProgress);
+  expect(share).toHaveBeenLastCalledWith('file:///cache/tearoff-2027-05-04.zip', 'application/zip');
+  return app.device.files.read(share.mock.lastCall[0]);
+}
+
+function importInto(app, bytes) {
+  const uri = app.device.files.addTemporary('picked', bytes);
+  app.device.pickers.pickFile = async () => ({ uri, name: 'mine.zip' });
+  return app.backup.pickAndImport(ignoreProgress);
+}
+
+const zipOf = manifest => zipSync({ 'tearoff-backup.json': strToU8(JSON.stringify(manifest)) });
+
+test('export, wipe and import gives the same tasks and bytes, and no deletion marks', async () => {
+  const { app, device, tasks, sources } = await launchWithTasks(['Café 😀', 'B', 'C']);
+  // Bytes that a zip reader could take for the end of an entry.
+  device.files.kept.set(
+    tasks[1].sliceUri,
+    strToU8('..PK\x07\x08..PK\x03\x04..PK\x05\x06'.repeat(9)),
+  );
+  const files = new Map(device.files.kept);
+  const backup = await exportFrom(app);
+  await app.wipe();
+
+  expect(await importInto(await launch(device), backup)).toEqual({ added: 3, alreadyHere: 0 });
+  expect(device.files.kept).toEqual(files);
+  expect(device.files.temporary.size).toBe(0);
+  const restarted = await launch(device);
+  expect(restarted.tasks.sorted(restarted.tasks.getState())).toEqual(tasks);
+  expect(restarted.screenshots.get(sources[0].assetId).status).toBe('new');
+});
+
+test('a backup that another tool packed again imports the same', async () => {
+  const { app, device, tasks } = await launchWithTasks(2);
+  const other = await launch(createFakeDevice());
+  await importInto(other, zipSync(unzipSync(await exportFrom(app))));
+  expect(other.tasks.sorted(other.tasks.getState())).toEqual(tasks);
+  expect(other.device.files.kept).toEqual(device.files.kept);
+});
+
+test('an import adds lost tasks and files, and overwrites nothing', async () => {
+  const { app, device, tasks } = await launchWithTasks(4);
+  device.files.kept.delete(tasks[3].sliceUri);
+  const backup = await exportFrom(app);
+  app.tasks.update(tasks[0].id, { note: 'Newer' });
+  device.files.kept.set(tasks[0].sliceUri, strToU8('newer'));
+  const expected = new Map(device.files.kept);
+  await app.taskRemoval.remove(tasks[1].id);
+  device.files.kept.delete(tasks[2].sliceUri);
+
+  expect(await importInto(app, backup)).toEqual({ added: 1, alreadyHere: 3 });
+  expect(app.tasks.get(tasks[0].id).note).toBe('Newer');
+  expect(device.files.kept).toEqual(expected);
+});
+
+function withLastSliceAltered(backup) {
+  const altered = backup.slice();
+  altered[Buffer.from(backup).lastIndexOf('"width"')] ^= 1;
+  return altered;
+}
+
+test.each([
+  ["isn't a zip file, or is incomplete", () => new Uint8Array()],
+  ["isn't a zip file, or is incomplete", () => strToU8('Shopping list: '.repeat(9))],
+  ["isn't a zip file, or is incomplete", backup => backup.slice(0, -30)],
+  ["isn't a Tearoff backup", () => zipSync({ 'holiday.jpg': strToU8('sun') })],
+  ['is from a newer version of Tearoff', () => zipOf({ format: 2 })],
+  ['is damaged', withLastSliceAltered],
+  ['is damaged', backup => backup.slice(40)],
+  ['is damaged', (_, task) => zipOf({ format: 1, tasks: [task, task] })],
+  ['is damaged', (_, task) => zipOf({ format: 1, tasks: [{ ...task, sliceUri: '../a-b.jpg' }] })],
+  ['is damaged', (_, task) => zipOf({ format: 1, tasks: [{ ...task, sliceUri: 'not-mine.jpg' }] })],
+])('a file that %s is refused by name, and nothing changes (%#)', async (reason, spoil) => {
+  const { app, tasks } = await launchWithTasks(2);
+  const bytes = spoil(await exportFrom(app), tasks[0]);
+  const other = await launch(createFakeDevice());
+  other.device.writes.log.length = 0;
+
+  await expect(importInto(other, bytes)).rejects.toThrow(`“mine.zip” ${reason}.`);
+  expect(other.device.writes.log).toEqual([]);
+  expect(other.device.files.temporary.size).toBe(0);
+});
+
+test('an oversized file is refused without being read', async () => {
+  const app = await launch(createFakeDevice());
+  const reader = { size: 5e9, read: jest.fn(), close: jest.fn() };
+  app.device.files.openReader = async () => reader;
+  await expect(importInto(app, strToU8('x'))).rejects.toThrow(
+    '“mine.zip” is over the limit of 4 GB',
+  );
+  expect(reader.read).not.toHaveBeenCalled();
+  expect(reader.close).toHaveBeenCalled();
+});
+
+test('an import that runs out of space takes back what it added', async () => {
+  const backup = await exportFrom((await launchWithTasks(3)).app);
+  const app = await launch(createFakeDevice());
+  app.device.writes.fails = write => write.startsWith('set ');
+  await expect(importInto(app, backup)).rejects.toThrow('ENOSPC');
+  expect([app.tasks.getState().byId.size, app.device.files.kept.size]).toEqual([0, 0]);
+});
