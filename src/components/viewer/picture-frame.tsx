@@ -1,0 +1,77 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { EmptyState, LoadingState, PillButton } from '@/components/ui';
+import type { Size } from '@/domain/geometry';
+import { layOut, type PictureLayout } from '@/domain/picture-layout';
+import type { OpenFailure } from '@/services/image-opener';
+import type { PictureState } from './use-picture';
+
+function Failure({ failure, onRetry }: { failure: OpenFailure; onRetry(): void }) {
+  switch (failure.outcome) {
+    case 'tooLarge':
+      return (
+        <EmptyState
+          icon="resize-outline"
+          title="This image is too large"
+          message={failure.reason}
+        />
+      );
+    case 'unreadable':
+      return (
+        <EmptyState
+          icon="alert-circle-outline"
+          title="Couldn't open this image"
+          message="The file is damaged, or in a format that this phone can't read."
+        />
+      );
+    case 'unavailable':
+      return (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title="Couldn't load this image"
+          message="If it is stored in the cloud, go online and try again. It may also have been deleted, or no longer be shared with Tearoff.">
+          <PillButton title="Retry" onPress={onRetry} />
+        </EmptyState>
+      );
+  }
+}
+
+interface PictureFrameProps {
+  state: PictureState;
+  /** Clear space above and below the picture. */
+  margin?: number;
+  children(layout: PictureLayout): ReactNode;
+}
+
+/** Fills its parent with a picture once that can be laid out, or says why there is none. */
+export function PictureFrame({ state, margin = 0, children }: PictureFrameProps) {
+  const [frameWidth, setFrameWidth] = useState(0);
+  const [frameHeight, setFrameHeight] = useState(0);
+  const { width = 0, height = 0 } = state.size ?? {};
+
+  function fit(frame: Size) {
+    // A covered screen can measure nothing, and should come back as it was left.
+    if (frame.width === 0 || frame.height === 0) return;
+    setFrameWidth(frame.width);
+    setFrameHeight(frame.height);
+  }
+
+  const layout = useMemo(() => {
+    const frame = { width: frameWidth, height: frameHeight };
+    return width > 0 && frame.width > 0 ? layOut({ width, height }, frame, margin) : null;
+  }, [width, height, frameWidth, frameHeight, margin]);
+
+  return (
+    <View className="flex-1" onLayout={event => fit(event.nativeEvent.layout)}>
+      {state.failure ? (
+        <View role="alert" className="flex-1">
+          <Failure failure={state.failure} onRetry={state.retry} />
+        </View>
+      ) : state.size ? (
+        layout && children(layout)
+      ) : (
+        <LoadingState label="Opening the image" />
+      )}
+    </View>
+  );
+}

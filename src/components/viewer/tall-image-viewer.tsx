@@ -1,0 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui';
+import type { Band, Size } from '@/domain/geometry';
+import { offsetShowing, type PictureLayout } from '@/domain/picture-layout';
+import { onKeys } from './keys';
+import { PictureFrame } from './picture-frame';
+import { PictureScroller } from './picture-scroller';
+import { PictureView, TileFailure } from './picture-view';
+import { SavedBands } from './saved-bands';
+import { type PictureState, usePicture } from './use-picture';
+import { useViewport } from './use-viewport';
+import { useZoom } from './use-zoom';
+
+const KEY_SHIFT = 24;
+
+interface ViewerOptions {
+  /** What a screen reader calls the picture. */
+  label: string;
+  /** Saved slices to draw on it. The view starts at the first. */
+  bands?: readonly Band[];
+  zoomable?: boolean;
+  testID?: string;
+}
+
+function LaidOutViewer(props: ViewerOptions & { state: PictureState; layout: PictureLayout }) {
+  const { state, layout, label, bands = [], zoomable = false, testID } = props;
+  // A band that is taller than the frame is shown from its top.
+  const [startOffset] = useState(bands[0] ? offsetShowing(layout, 0, bands[0], Infinity) : 0);
+  const viewport = useViewport(layout, startOffset);
+  const { gesture, scrollHeight, zoomIn, zoomOut } = useZoom(viewport);
+  const shift = (points: number) => () => viewport.shiftTo(viewport.left.get() + points);
+
+  return (
+    <>
+      <PictureScroller
+        viewport={viewport}
+        gesture={zoomable ? gesture : undefined}
+        showsVerticalScrollIndicator={!zoomOut}
+        {...onKeys({ ArrowLeft: shift(-KEY_SHIFT), ArrowRight: shift(KEY_SHIFT) })}>
+        <View className="touch-none" style={{ height: scrollHeight }}>
+          <PictureView
+            uri={state.uri}
+            tiles={state.picture?.tiles}
+            viewport={viewport}
+            label={label}
+            allowDownscaling={!zoomable}
+            testID={testID}
+          />
+          <SavedBands bands={bands} layout={layout} />
+        </View>
+      </PictureScroller>
+      {zoomable && (
+        <View className="absolute bottom-3 right-4 flex-row rounded-full border border-line bg-card">
+          <IconButton bare icon="remove" label="Zoom out" disabled={!zoomOut} onPress={zoomOut} />
+          <IconButton bare icon="add" label="Zoom in" disabled={!zoomIn} onPress={zoomIn} />
+        </View>
+      )}
+      {state.picture && <TileFailure tiles={state.picture.tiles} />}
+    </>
+  );
+}
+
+interface TallImageViewerProps extends ViewerOptions {
+  uri: string;
+  /** As far as it is known. It lets a small image show at once, and a huge one be refused. */
+  size?: Size;
+}
+
+/** Fills its parent with an image of any height. While another screen covers it, it holds no pixels. */
+export function TallImageViewer({ uri, size, ...options }: TallImageViewerProps) {
+  const state = usePicture(uri, size, useIsFocused());
+  return (
+    <PictureFrame state={state}>
+      {layout => <LaidOutViewer key={uri} state={state} layout={layout} {...options} />}
+    </PictureFrame>
+  );
+}

@@ -1,0 +1,72 @@
+import { useMemo } from 'react';
+import { Gesture, PointerType } from 'react-native-gesture-handler';
+import {
+  cancelAnimation,
+  useAnimatedReaction,
+  useSharedValue,
+  withDecay,
+} from 'react-native-reanimated';
+import { maxOffset } from '@/domain/picture-layout';
+import type { Viewport } from './use-viewport';
+
+/** A scroll view claims a drag after 8 to 10 points. These fall on either side of that. */
+const SLOP = { beforeScrollView: 4, afterScrollView: 12 };
+/** A coasting picture that is this far from where it was put has been scrolled by something else. */
+const STRAY = 2;
+
+/**
+ * Pans the picture where its scroll view doesn't: in both directions once it is zoomed, and for any
+ * drag that the scroll view leaves unclaimed, such as a mouse's.
+ */
+export function usePicturePan({ layout, offset, left, zoom, jumpTo, shiftTo }: Viewport) {
+  const start = useSharedValue({ x: 0, y: 0, left: 0, offset: 0 });
+  const wasOffered = useSharedValue(false);
+  const coast = useSharedValue(0);
+
+  useAnimatedReaction(
+    () => coast.get(),
+    (now, before) => {
+      if (before === null || now === before) return;
+      const at = offset.get();
+      if (Math.min(Math.abs(at - before), Math.abs(at - now)) > STRAY) cancelAnimation(coast);
+      else jumpTo(now);
+    },
+  );
+
+  return useMemo(
+    () =>
+      Gesture.Pan()
+        .manualActivation(true)
+        .maxPointers(1)
+        .onBegin(({ absoluteX, absoluteY }) => {
+          cancelAnimation(coast);
+          wasOffered.set(false);
+          start.set({ x: absoluteX, y: absoluteY, left: left.get(), offset: offset.get() });
+        })
+        .onTouchesMove(({ allTouches, pointerType }, gesture) => {
+          const touch = allTouches[0];
+          if (!touch || allTouches.length > 1) return;
+          const { x, y } = start.get();
+          if (zoom.get() > 1) {
+            const travel = Math.hypot(touch.absoluteX - x, touch.absoluteY - y);
+            if (travel > SLOP.beforeScrollView) gesture.activate();
+          } else if (Math.abs(touch.absoluteY - y) > SLOP.afterScrollView) {
+            // A flick passes both slops in one move, and the scroll view should still have it.
+            if (wasOffered.get() || pointerType === PointerType.MOUSE) gesture.activate();
+            wasOffered.set(true);
+          }
+        })
+        .onUpdate(({ absoluteX, absoluteY }) => {
+          const from = start.get();
+          shiftTo(from.left - (absoluteX - from.x) / zoom.get());
+          jumpTo(from.offset - (absoluteY - from.y) / zoom.get());
+          coast.set(offset.get());
+        })
+        .onEnd(({ velocityY, pointerType }, wasLetGo) => {
+          if (!wasLetGo || pointerType === PointerType.MOUSE) return;
+          const end = maxOffset(layout, zoom.get());
+          coast.set(withDecay({ velocity: -velocityY / zoom.get(), clamp: [0, end] }));
+        }),
+    [layout, offset, left, zoom, jumpTo, shiftTo, start, wasOffered, coast],
+  );
+}
