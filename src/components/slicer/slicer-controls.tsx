@@ -1,0 +1,52 @@
+import { useWindowDimensions, View } from 'react-native';
+import { Label, PillButton, Toggle } from '@/components/ui';
+import { BandTools } from './band-tools';
+import type { Afterwards, Saving } from './use-saving';
+import type { Slicing } from './use-slicing';
+
+const MARK_ORIGINAL = 'Mark original for deletion after saving';
+/** On a narrower screen, full-size buttons would wrap their titles and take room from the picture. */
+const ROOMY_WIDTH = 360;
+
+interface SlicerControlsProps {
+  /** Null while the image opens. The controls keep their room, so the picture doesn't shift. */
+  slicing: Slicing | null;
+  saving: Saving;
+  hasOriginal: boolean;
+}
+
+export function SlicerControls({ slicing, saving, hasOriginal }: SlicerControlsProps) {
+  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
+  const saves = (afterwards: Afterwards) => ({
+    compact: isNarrow,
+    busy: saving.underWay === afterwards,
+    disabled: !slicing || (saving.underWay ?? afterwards) !== afterwards,
+    onPress: () => saving.save(afterwards),
+  });
+
+  return (
+    <View>
+      <View className="min-h-11">{slicing && <BandTools slicing={slicing} />}</View>
+      {hasOriginal && (
+        <View className="flex-row items-center gap-3">
+          <Label
+            aria-hidden
+            variant={isNarrow ? 'small' : 'body'}
+            maxFontSizeMultiplier={1.4}
+            className="flex-1">
+            {MARK_ORIGINAL}
+          </Label>
+          <Toggle
+            label={MARK_ORIGINAL}
+            value={saving.markOriginal}
+            onChange={saving.setMarkOriginal}
+          />
+        </View>
+      )}
+      <View className="flex-row gap-2 pt-1">
+        <PillButton grow look="outline" title="Save and add another" {...saves('stay')} />
+        <PillButton grow title="Save slice" {...saves('leave')} />
+      </View>
+    </View>
+  );
+}

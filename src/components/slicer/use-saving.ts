@@ -1,0 +1,55 @@
+import { useRef, useState } from 'react';
+import { useApp } from '@/components/app-context';
+import { notifyFailure } from '@/components/ui';
+import { bandRefusal } from '@/domain/band-limits';
+import type { Screenshot } from '@/domain/screenshot';
+import type { Task } from '@/domain/task';
+import type { Slicing } from './use-slicing';
+
+/** A save can be over before the second half of a double tap lands. */
+const DOUBLE_TAP_MS = 400;
+
+/** What follows a save. */
+export type Afterwards = 'leave' | 'stay';
+export type Saving = ReturnType<typeof useSaving>;
+
+export function useSaving(
+  slicing: Slicing | null,
+  source: Screenshot | null,
+  onSaved: (task: Task, afterwards: Afterwards) => void,
+) {
+  const { saveSlice, device } = useApp();
+  const [markOriginal, setMarkOriginal] = useState(true);
+  const [underWay, setUnderWay] = useState<Afterwards | null>(null);
+  const [taskIds, setTaskIds] = useState<readonly string[]>([]);
+  // Two taps can arrive before the buttons have been drawn as busy.
+  const isLocked = useRef(false);
+
+  async function save(afterwards: Afterwards): Promise<void> {
+    if (!slicing || isLocked.current) return;
+    const { editor, picture } = slicing;
+    const band = editor.commit({ suggestNext: afterwards === 'stay' });
+    const refusal = bandRefusal(band);
+    if (refusal) return notifyFailure(refusal);
+
+    isLocked.current = true;
+    setUnderWay(afterwards);
+    const doubleTapOver = new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_MS));
+    try {
+      const task = await picture.withSource(image =>
+        saveSlice({ image, band, source, markOriginal }),
+      );
+      device.system.haptic('success');
+      onSaved(task, afterwards);
+      if (afterwards === 'leave') return;
+      setTaskIds(ids => [...ids, task.id]);
+    } catch (error) {
+      notifyFailure("Couldn't save the slice.", error);
+    }
+    await doubleTapOver;
+    isLocked.current = false;
+    setUnderWay(null);
+  }
+
+  return { save, underWay, taskIds, markOriginal, setMarkOriginal };
+}
