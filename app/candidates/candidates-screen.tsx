@@ -1,5 +1,92 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { AccessBlocked } from '@/components/access/access-blocked';
+import { useApp } from '@/components/app-context';
+import { CandidateGrid } from '@/components/candidates/candidate-grid';
+import type { Choice } from '@/components/candidates/choices';
+import { FILTERS, useFilterSummary } from '@/components/candidates/filters';
+import { ImportBanner } from '@/components/candidates/import-banner';
+import { SelectionChoices, SelectionCount } from '@/components/candidates/selection-bars';
+import { useCandidateActions } from '@/components/candidates/use-candidate-actions';
+import { useCandidates } from '@/components/candidates/use-candidates';
+import { useMidnightScan } from '@/components/candidates/use-day-name';
+import { useVisit } from '@/components/candidates/use-visit';
 import { TabPage } from '@/components/shell/tab-page';
+import { Chips, IconButton, PillButton, useSelection } from '@/components/ui';
+import type { CandidateFilter } from '@/domain/candidates';
+import { isGranted } from '@/native/photo-library';
 
 export function CandidatesScreen() {
-  return <TabPage title="Candidates" subtitle="" />;
+  const { importer, library } = useApp();
+  const hasAccess = useStore(library, state => isGranted(state.access));
+  const [filter, setFilter] = useState<CandidateFilter>('toReview');
+  const shots = useCandidates(filter);
+  const summary = useFilterSummary(filter, shots.length);
+  const { ids: selectedIds, select, toggle, end: endSelecting } = useSelection();
+  const actions = useCandidateActions(toggle);
+
+  useVisit();
+  useMidnightScan();
+  useEffect(() => (filter === 'sliced' ? importer.watchSliced() : undefined), [filter, importer]);
+  if (selectedIds && shots.length === 0) endSelecting();
+
+  if (!hasAccess) {
+    return (
+      <TabPage title="Candidates" subtitle="Your recent screenshots">
+        <AccessBlocked message="Allow it, and your screenshots show up here by themselves. They never leave your phone.">
+          <PillButton look="outline" title="Add image" onPress={actions.addImage} />
+        </AccessBlocked>
+      </TabPage>
+    );
+  }
+
+  // One that left the list since it was ticked is no longer part of the selection.
+  const selected = selectedIds && shots.filter(shot => selectedIds.has(shot.assetId));
+
+  function applyToSelected(decision: Choice['value']) {
+    actions.apply(selected ?? [], decision);
+    endSelecting();
+  }
+
+  const headerButtons = (
+    <>
+      {shots.length > 0 && (
+        <PillButton
+          compact
+          look="neutral"
+          title={selected ? 'Cancel' : 'Select'}
+          onPress={selected ? endSelecting : () => select([])}
+        />
+      )}
+      {!selected && <IconButton icon="add" label="Add image" onPress={actions.addImage} />}
+    </>
+  );
+  const footer = selected && (
+    <SelectionChoices filter={filter} disabled={selected.length === 0} onChoose={applyToSelected} />
+  );
+
+  return (
+    <TabPage title="Candidates" subtitle={summary} actions={headerButtons} footer={footer}>
+      <ImportBanner />
+      <View className="px-4">
+        {selected ? (
+          <SelectionCount
+            count={selected.length}
+            total={shots.length}
+            onToggleAll={() => toggle(shots.map(shot => shot.assetId))}
+          />
+        ) : (
+          <Chips label="Filter" options={FILTERS} value={filter} onChange={setFilter} />
+        )}
+      </View>
+      <CandidateGrid
+        key={filter}
+        filter={filter}
+        shots={shots}
+        selectedIds={selectedIds}
+        actions={actions}
+      />
+    </TabPage>
+  );
 }
