@@ -1,5 +1,55 @@
+import { useState } from 'react';
+import { View } from 'react-native';
 import { TabPage } from '@/components/shell/tab-page';
+import { NoTasks } from '@/components/tasks/no-tasks';
+import { TaskList } from '@/components/tasks/task-list';
+import { TaskSearch } from '@/components/tasks/task-search';
+import { useMinute } from '@/components/tasks/use-minute';
+import { useTaskLists } from '@/components/tasks/use-task-lists';
+import { Chips, IconButton, LoadingState } from '@/components/ui';
+import type { Task } from '@/domain/task';
+import { tallyOf } from '@/domain/task-tally';
+
+const FILTERS = [
+  { value: 'open', title: 'Open' },
+  { value: 'done', title: 'Done' },
+] as const;
 
 export function TasksScreen() {
-  return <TabPage title="Tasks" subtitle="" />;
+  const { loaded, ...lists } = useTaskLists();
+  const now = useMinute();
+  const [filter, setFilter] = useState<Task['status']>('open');
+  const [isSearching, setIsSearching] = useState(false);
+
+  const hasAny = lists.open.length + lists.done.length > 0;
+  if (isSearching && !hasAny) setIsSearching(false);
+
+  return (
+    <TabPage
+      title="Tasks"
+      subtitle={loaded ? tallyOf(lists.open, now) : 'Loading…'}
+      actions={
+        hasAny &&
+        !isSearching && (
+          <IconButton icon="search-outline" label="Search" onPress={() => setIsSearching(true)} />
+        )
+      }>
+      {isSearching ? (
+        <TaskSearch {...lists} onClose={() => setIsSearching(false)} />
+      ) : (
+        <>
+          <View className="px-4 pb-2">
+            <Chips label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+          </View>
+          {!loaded ? (
+            <LoadingState label="Loading your tasks" />
+          ) : lists[filter].length === 0 ? (
+            <NoTasks filter={filter} hasAny={hasAny} />
+          ) : (
+            <TaskList key={filter} tasks={lists[filter]} now={now} />
+          )}
+        </>
+      )}
+    </TabPage>
+  );
 }

@@ -1,0 +1,65 @@
+import { useMemo } from 'react';
+import { type ListRenderItemInfo, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
+import { useApp } from '@/components/app-context';
+import type { LocalTime } from '@/domain/local-time';
+import type { Task } from '@/domain/task';
+import { briefDue } from '@/domain/task-due';
+import { GUTTER } from '@/styles/theme';
+import { TaskCard } from './task-card';
+import { useSummaryLines } from './use-summary-lines';
+import { useTaskCommands } from './use-task-commands';
+
+const CARD_GAP = 10;
+
+/**
+ * The list learns where a row is from its layout events, and react-native-web sends one only when a
+ * size changes. So the gap under a row differs, invisibly, with the row's place.
+ */
+const SLOTS = Array.from({ length: 8 }, (_, place) => ({
+  paddingHorizontal: GUTTER,
+  paddingBottom: CARD_GAP + place / 64,
+}));
+
+const idOf = (task: Task) => task.id;
+
+export function TaskList({ tasks, now }: { tasks: Task[]; now: LocalTime }) {
+  const { device, dates, taskEditing } = useApp();
+  const run = useTaskCommands();
+  const summaryLineOf = useSummaryLines();
+  // Leaves sideways movement to the rows' swipes.
+  const pan = useMemo(() => Gesture.Pan().activeOffsetY([-5, 5]).failOffsetX([-10, 10]), []);
+
+  function reorder({ from, to }: ReorderableListReorderEvent) {
+    const [moved, target] = [tasks[from], tasks[to]];
+    if (!moved || !target) return;
+    taskEditing.move(moved.id, target.id);
+    device.system.haptic('tick');
+  }
+
+  const renderCard = ({ item, index }: ListRenderItemInfo<Task>) => (
+    <View style={SLOTS[index % SLOTS.length]}>
+      <TaskCard
+        task={item}
+        summaryLine={summaryLineOf(item)}
+        {...briefDue(item, now, dates)}
+        run={run}
+      />
+    </View>
+  );
+
+  return (
+    <ReorderableList
+      testID="tasks-list"
+      data={tasks}
+      keyExtractor={idOf}
+      renderItem={renderCard}
+      onReorder={reorder}
+      panGesture={pan}
+      initialNumToRender={6}
+      maxToRenderPerBatch={3}
+      windowSize={5}
+    />
+  );
+}

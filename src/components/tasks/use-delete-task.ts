@@ -1,0 +1,78 @@
+import { useCallback } from 'react';
+import { useApp } from '@/components/app-context';
+import { notify, notifyFailure, useOverlays } from '@/components/ui';
+import { isSameFile, type Screenshot } from '@/domain/screenshot';
+import type { Task } from '@/domain/task';
+import type { App } from '@/services/create-app';
+import { tasksSlicedFrom } from '@/stores/tasks';
+import { quotedTitle } from './quoted-title';
+
+type Overlays = ReturnType<typeof useOverlays>;
+
+/** The original that would wait for deletion with nothing saved of it, and the job not yet done. */
+function strandedOriginal({ screenshots, tasks }: App, task: Task): Screenshot | null {
+  const source = { assetId: task.sourceAssetId ?? '', fileName: task.sourceFileName ?? '' };
+  const shot = screenshots.get(source.assetId);
+  const isPending = shot?.status === 'pendingDeletion' && isSameFile(shot, source);
+  const isLastSlice = tasksSlicedFrom(tasks.getState(), source).length === 1;
+  return task.status === 'open' && isPending && isLastSlice ? shot : null;
+}
+
+function confirmDeletion(overlays: Overlays, task: Task, warning: string, offersRestore: boolean) {
+  return overlays.ask<'delete' | 'restore'>({
+    title: 'Delete this task?',
+    message: `${quotedTitle(task)} and its slice will be deleted for good.${warning}`,
+    answers: [
+      ...(offersRestore
+        ? [{ value: 'restore', title: 'Delete and restore original' } as const]
+        : []),
+      { value: 'delete', title: 'Delete', look: 'danger' },
+    ],
+  });
+}
+
+const ONLY_COPY = ' The original screenshot is gone, so this slice is the only copy.';
+const LAST_SLICE = ' It is the last slice of a screenshot that is waiting to be deleted too.';
+
+async function deleteTask(app: App, overlays: Overlays, task: Task): Promise<void> {
+  const isOnlyCopy = (await app.deletion.originalOf(task)).state === 'gone';
+  const stranded = isOnlyCopy ? null : strandedOriginal(app, task);
+  const warning = isOnlyCopy ? ONLY_COPY : stranded ? LAST_SLICE : '';
+  const answer = await confirmDeletion(overlays, task, warning, stranded !== null);
+  if (!answer) return;
+
+  const removesEvent =
+    task.calendarEventId !== null &&
+    (await overlays.confirm({
+      title: 'Remove its event too?',
+      message: `You added ${quotedTitle(task)} to your calendar.`,
+      confirmTitle: 'Remove event',
+      cancelTitle: 'Keep event',
+      destructive: true,
+    }));
+
+  // The mark is lifted first, so that an interruption can't cost both copies.
+  if (stranded && answer === 'restore') app.decide([stranded], 'new');
+  await app.taskRemoval.remove(task.id);
+  notify(answer === 'restore' ? 'Task deleted. Its original stays in Photos.' : 'Task deleted');
+
+  if (!removesEvent) return;
+  await app.calendarEvents
+    .remove(task)
+    .catch((error: unknown) =>
+      notifyFailure('The task is deleted, but its event is still in your calendar.', error),
+    );
+}
+
+/** Asks what there is to ask, then deletes a task with its files. */
+export function useDeleteTask() {
+  const app = useApp();
+  const overlays = useOverlays();
+  return useCallback(
+    (task: Task) =>
+      deleteTask(app, overlays, task).catch((error: unknown) =>
+        notifyFailure("Couldn't delete the task.", error),
+      ),
+    [app, overlays],
+  );
+}

@@ -1,0 +1,38 @@
+import type { DateFormats } from './date-formats';
+import { hasTimeOfDay, type LocalTime, toDate } from './local-time';
+import type { Task } from './task';
+
+/** Up to here a weekday's name can mean only one day. */
+export const DAYS_THAT_ARE_SOON = 6;
+
+export type Urgency = 'overdue' | 'soon' | 'calm';
+
+/** A day without a time lasts until its end. Local times sort as text. */
+export function isOverdue({ dueAt, status }: Pick<Task, 'dueAt' | 'status'>, now: LocalTime) {
+  return status === 'open' && dueAt !== null && dueAt < now.slice(0, dueAt.length);
+}
+
+/** A due date as short as a list row needs it: "14:30", "Tomorrow", "Sat" or "12 May". */
+export function briefDue(
+  task: Pick<Task, 'dueAt' | 'status'>,
+  now: LocalTime,
+  dates: DateFormats,
+): { due: string; urgency: Urgency } {
+  if (task.dueAt === null) return { due: '', urgency: 'calm' };
+  const date = toDate(task.dueAt);
+  const days = dates.daysFromToday(date);
+  if (task.status === 'done' || days > DAYS_THAT_ARE_SOON) {
+    return { due: dates.day(date), urgency: 'calm' };
+  }
+
+  const urgency = isOverdue(task, now) ? 'overdue' : 'soon';
+  if (days === 0 && hasTimeOfDay(task.dueAt)) return { due: dates.time(date), urgency };
+  if (Math.abs(days) <= 1) return { due: dates.relativeDay(date), urgency };
+  return { due: days > 0 ? dates.weekday(date) : dates.day(date), urgency };
+}
+
+/** "Wed 12 May, 14:30". Never "Tomorrow", which in the slice's own text may mean another day. */
+export function spelledOut(time: LocalTime, dates: DateFormats): string {
+  const day = dates.weekdayAndDay(toDate(time));
+  return hasTimeOfDay(time) ? `${day}, ${dates.time(toDate(time))}` : day;
+}
