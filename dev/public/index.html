@@ -21,6 +21,10 @@
       #root {
         display: flex;
       }
+      /* A phone's multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -12,7 +12,7 @@ async function redraw(file: Blob): Promise<Blob> {
   return canvas.convertToBlob();
 }
 
-// Answers on the port that came with the file: null for one that is no image.
-self.onmessage = async ({ data, ports }: MessageEvent<Blob>) => {
-  ports[0]?.postMessage(await redraw(data).catch(() => null));
+// Answers null for a file that is no image.
+self.onmessage = async ({ data }: MessageEvent<Blob>) => {
+  self.postMessage(await redraw(data).catch(() => null));
 };

@@ -1,4 +1,4 @@
-import { createWorker, OEM, type Line, type Worker as Tesseract } from 'tesseract.js';
+import { createWorker, OEM, type Line, type Word, type Worker as Tesseract } from 'tesseract.js';
 import type { TextRecognizer } from '@/native/text';
 import type { Conditions } from '../phone/conditions';
 import type { PhoneFiles } from './files';
@@ -16,32 +16,36 @@ function startTesseract(): Promise<Tesseract> {
 }
 
 /** Tesseract finds letters in any texture, where a phone's recognizer finds none. */
-function isText({ words }: Line): boolean {
-  return words.some(word => word.confidence >= 75 && /\w.*\w.*\w/.test(word.text));
+function isSure({ text, confidence }: Word): boolean {
+  const letters = text.replace(/\W|_/g, '').length;
+  return letters >= 2 && confidence >= Math.max(60, 120 - letters * 15);
 }
 
-/** Like a phone's recognizer, it does all its work off the app's thread. */
-function startReader() {
-  const tesseract = startTesseract();
-  const inker = new Worker(new URL('./ink-worker', window.location.href));
+/** It also reads the icon beside a line as a sign or a stray letter or two. */
+function isIcon({ text, confidence }: Word): boolean {
+  if (/^[^\w$£€%]+$/.test(text)) return true;
+  return /\w\w|\d/.test(text) ? text.length <= 3 && confidence < 56 : confidence < 80;
+}
 
-  return async (image: Blob): Promise<string[]> => {
-    const ink = await new Promise<Blob | null>(resolve => {
-      const { port1, port2 } = new MessageChannel();
-      port1.onmessage = event => resolve(event.data);
-      inker.postMessage(image, [port2]);
-    });
-    if (!ink) throw new Error('The file is not an image');
-    const { data } = await (await tesseract).recognize(ink, {}, { blocks: true });
-    return (data.blocks ?? [])
-      .flatMap(block => block.paragraphs.flatMap(paragraph => paragraph.lines))
-      .filter(isText)
-      .map(line => line.text.trim());
-  };
+function textOf({ words }: Line): string {
+  const isWord = words.map(word => !isIcon(word));
+  const kept = words.slice(isWord.indexOf(true), isWord.lastIndexOf(true) + 1);
+  return kept.some(isSure) ? kept.map(word => word.text).join(' ') : '';
+}
+
+/** Like a phone's recognizer, this works off the app's thread. */
+function redrawAsInk(image: Blob): Promise<Blob> {
+  const worker = new Worker(new URL('./ink-worker', window.location.href));
+  return new Promise<Blob>((resolve, reject) => {
+    const fail = () => reject(new Error('The image could not be read'));
+    worker.onmessage = ({ data }: MessageEvent<Blob | null>) => (data ? resolve(data) : fail());
+    worker.onerror = fail;
+    worker.postMessage(image);
+  }).finally(() => worker.terminate());
 }
 
 export function createRecognizer(files: PhoneFiles, conditions: Conditions): TextRecognizer {
-  let read: ReturnType<typeof startReader> | undefined;
+  let tesseract: Promise<Tesseract> | undefined;
 
   function released(): Promise<void> {
     return new Promise(resolve => {
@@ -60,8 +64,15 @@ export function createRecognizer(files: PhoneFiles, conditions: Conditions): Tex
       const image = files.blobAt(uri);
       await released();
       conditions.throwIfFaulty('recognition');
-      read ??= startReader();
-      return read(image);
+      tesseract ??= startTesseract().catch(error => {
+        tesseract = undefined;
+        throw error;
+      });
+      const [reader, ink] = await Promise.all([tesseract, redrawAsInk(image)]);
+      const { data } = await reader.recognize(ink, {}, { blocks: true });
+      return (data.blocks ?? [])
+        .flatMap(block => block.paragraphs.flatMap(paragraph => paragraph.lines.map(textOf)))
+        .filter(Boolean);
     },
   };
 }

@@ -28,6 +28,7 @@
   padding: 20px 16px 4px;
   font-size: 17px;
   font-weight: 600;
+  text-wrap: balance;
 }
 .system-dialog p {
   padding: 0 16px 16px;

@@ -34,7 +34,7 @@ export const pickupCode = `
     <main>
       <h1>Ready to collect</h1>
       <div class="card centred">
-        <span class="soft">Pickup code</span><div class="huge tint">583914</div>Collect by Sunday 9 PM
+        <span class="soft">Pickup code</span><h1 class="tint">830914</h1>Collect by Sunday 9 PM
       </div>
       <div class="card"><div class="beside">${icon('pin')}<div><b>Corner Market, locker 14</b><small>92 Juniper Avenue</small></div></div></div>
       <div class="card" style="gap:16px">
