@@ -17,7 +17,11 @@ const onPlatform = (platform, ignored = []) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['/node_modules/', ...ignored],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // Jest can't resolve chrono-node's per-language exports, so Node finds them.
+    '^chrono-node/(\\w\\w)$': require.resolve('chrono-node/en').replace(/en(?=.index\.js$)/, '$$1'),
+  },
   setupFiles: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSPILED.join('|')})`,
