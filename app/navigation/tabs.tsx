@@ -52,7 +52,13 @@ export function Tabs() {
         tabBarInactiveTintColor: palette.secondary,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: 11, lineHeight: 16 },
-        tabBarBadgeStyle: { color: palette['on-fill'], fontSize: 11, fontWeight: '600' },
+        tabBarBadgeStyle: {
+          color: palette['on-fill'],
+          fontSize: 11,
+          fontWeight: '600',
+          start: 20,
+          end: 'auto',
+        },
         tabBarStyle: { height: BAR_HEIGHT + bottom, elevation: 0 },
       }}>
       <Tab.Screen

@@ -59,7 +59,7 @@ export function OverlayModal<Answer>({ shape, title, render, onGone }: OverlayMo
         style={{ flex: 1, justifyContent: isSheet ? 'flex-end' : 'center' }}>
         <View
           onAccessibilityEscape={dismiss}
-          className={`shrink bg-background ${isSheet ? 'rounded-t-sheet' : 'm-6 rounded-sheet px-1 pt-5'}`}
+          className={`shrink bg-background ${isSheet ? 'rounded-t-sheet' : 'm-6 rounded-sheet border border-line px-1 pt-5'}`}
           style={{ paddingBottom: GUTTER + (isSheet ? insets.bottom : 4) }}>
           {isSheet && (
             <View className="mt-2 h-1 w-10 self-center rounded-full bg-secondary opacity-40" />
