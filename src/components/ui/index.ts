@@ -6,7 +6,13 @@ export { Icon, type IconName } from './icon';
 export { IconButton } from './icon-button';
 export { Label, type Tone } from './label';
 export { OverlayHost } from './overlays/overlay-host';
-export { notify, notifyFailure, ToastClearanceContext, ToastHost } from './overlays/toast-host';
+export {
+  clearNotice,
+  notify,
+  notifyFailure,
+  ToastClearanceContext,
+  ToastHost,
+} from './overlays/toast-host';
 export { type MenuItem, useOverlays } from './overlays/use-overlays';
 export { PillButton } from './pill-button';
 export { Row } from './row';

@@ -36,6 +36,11 @@ export function notifyFailure(what: string, error?: unknown): void {
   show({ message: error === undefined ? what : `${what} ${causeOf(error)}`, isFailure: true });
 }
 
+/** For a notice that is no longer true, such as a failure that has since been made good. */
+export function clearNotice(): void {
+  Toast.hide();
+}
+
 /** The screen in front says how much of its foot a toast must stay clear of. */
 export const ToastClearanceContext = createContext<(height: number) => void>(() => {});
 
@@ -53,7 +58,7 @@ function NoticeCard({ message, isFailure, action }: Notice) {
           compact
           title={action.title}
           onPress={() => {
-            Toast.hide();
+            clearNotice();
             action.onPress();
           }}
         />
