@@ -1,26 +1,15 @@
+import { restOfAddress, throughPostcode, UNIT, WORD } from './address-ends';
 import type { Found, Span } from './detail';
-import {
-  anyOf,
-  CLAIMED,
-  LETTER,
-  matchesOf,
-  oneLine,
-  pattern,
-  UPPER,
-  withoutOverlaps,
-  words,
-} from './text';
+import { anyOf, LETTER, matchesOf, oneLine, pattern, withoutOverlaps, words } from './text';
 
-const WORD = `[${LETTER}][${LETTER}'.-]{0,24}`;
 const STARTS = `(?<![${LETTER}\\d#/-]|\\d[.,:])`;
-const UNIT = `(?:${words('apt apartment suite ste unit flat floor fl level shop plot no')}[.]? ?#?|#)(?:\\d{1,5}[a-z]?|[a-z]\\d{0,3})\\b`;
 const HOUSE = '\\d{1,5}[a-z]?(?:[-/]\\d{1,5}[a-z]?)?';
 const HOUSE_LAST = `${HOUSE}(?![${LETTER}\\d%]|[.:]\\d|,\\d\\d?\\b| (?:min|km|mi|ft|m|uhr|uur)\\b)`;
 
 // "10 minutes down the road" has the shape of an address.
 const NOT_A_NAME = words(`
   a an and or to of in on at by for from with is are was your my our this that per am pm x
-  mins? minutes? hours? hrs? days? weeks? years? miles? km blocks? people more new~messages
+  mins? minutes? hours? hrs? days? weeks? years? miles? km blocks? people more the~(?:street|road|lane)
 `);
 const NAME = `(?:(?!${NOT_A_NAME})(?:${WORD}|\\d{1,3}(?:st|nd|rd|th))\\s){1,4}`;
 const COMPASS = '(?: (?:[ns][ew]|[nsew]|north|south|east|west)(?=[,.\\n]|$| #))?';
@@ -59,79 +48,44 @@ const UNCLEAR_STREETS = [
 /** Streets with no telling word ("Unter den Linden 77", "4 The Green") need a postcode. */
 const NUMBERED_LINE = pattern`(?<=(?:^|\n)(?:\S )?|[:,·] )(?![a-z] )(?:(?:${UNIT},? )?${HOUSE},?(?: ${WORD}){1,4}|(?:${WORD} ){1,4}${HOUSE})(?= ?[,\n])`;
 
-const TOWN = `[${UPPER}][${LETTER}'-]{1,24}(?:\\.? (?:am |an der |de |upon |sur )?[${UPPER}][${LETTER}'-]{1,24}){0,2}`;
-const STATE = anyOf(`
-  A[BKLRZ] BC C[AOT] D[CE] FL GA HI I[ADLN] K[SY] LA M[ABDEINOST] N[BCDEHJLMSTVY] O[HKNR] P[AER] QC RI
-  S[ACDK] T[NX] UT V[AT] W[AIVY] NSW VIC QLD TAS ACT
-`);
-const BETWEEN = `^\\.?(?:[, \\n]{1,3}[^,\\n:!?${CLAIMED}]{1,30}(?=[,\\n])){0,3}?[, \\n-]{1,3}`;
-const TO_POSTCODE = [
-  // Britain and Canada; then a state and its code, as in the US and Australia.
-  pattern`${BETWEEN}(?:${WORD} {1,2}){0,4}?(?:[a-z]{1,2}\d[a-z\d]? ?\d(?![ap]m)[a-z]{2}|[a-z]\d[a-z] ?\d[a-z]\d|${STATE},? {1,2}(?:\d{5}(?:-\d{4})?|(?<!(?:in|on|or) )\d{4}))\b`,
-  // The code before the town, as in most of Europe; then after it, as in India.
-  new RegExp(
-    `${BETWEEN}(?:in |à )?(?:\\d{4} ?[A-Z]{2}|\\d{4,5}|\\d{3} \\d\\d|\\d{4,5}-\\d{3}),? ${TOWN}`,
-  ),
-  new RegExp(`${BETWEEN}${TOWN}[ ,-]{1,3}[1-8]\\d\\d ?\\d{3}(?![\\d-])`),
-];
-const TO_TOWN = new RegExp(
-  `^\\.?,\\s?(?!(?:Mon|Tues?|Wed(?:nes)?|Thu(?:rs)?|Fri|Sat(?:ur)?|Sun)(?:day)?\\b|To(?:day|morrow|night))${TOWN}(?:, ${STATE})?(?= ?(?:[\\n,.!?)]|$| [a-z]))`,
-);
-const TO_UNIT = pattern`^\.?,?\s${UNIT}`;
+// Bare digits after such a line could be anything, so a town or a letter must go with them.
+const CLEAR_POSTCODE = /^[,\s]*.*(?:[a-z]\d|\d ?[a-z]|\b[a-z]{2} +\d).*$|,.*,/i;
+
+const LOWER_CASE_WORD = /(?:^|\s)(?!(?:d[aeio]|del|dell[ae]|dei|l[ao]s?)\b)[a-z]/;
+const DATE_AND_DOCTOR = /^\d+ (jan|feb|mar|apr|may|june?|july?|aug|sep|oct|nov|dec) (dr|st)$/i;
 
 /** Street addresses, with their town and postcode, as one line for a map to look up. */
 export function findAddresses(text: string): Found[] {
+  const matchesOfAll = (streets: RegExp[]) => streets.flatMap(street => matchesOf(text, street));
   const following = ({ end }: Span) => text.slice(end, end + 110);
-  const hasPostcode = (street: Span) => postcodeIn(following(street)) !== undefined;
-  const hasPostcodeNext = (street: Span) =>
-    /^[,\s]*[^\n]*(?:[a-z]\d|\d ?[a-z]|\b[a-z]{2} +\d)[^\n]*$|,.*,/i.test(
-      postcodeIn(following(street)) ?? '',
-    );
+  const postcodeOf = (street: Span) => throughPostcode(following(street)) ?? '';
 
   const streets = [
-    ...CLEAR_STREETS.flatMap(street => matchesOf(text, street)).filter(
-      street => !/ the (street|road|lane)/i.test(street.text),
-    ),
-    ...UNCLEAR_STREETS.flatMap(street => matchesOf(text, street)).filter(
-      street => isProperName(street.text, following(street)) || hasPostcode(street),
+    ...matchesOfAll(CLEAR_STREETS),
+    ...matchesOfAll(UNCLEAR_STREETS).filter(
+      street => isProperName(street.text) || postcodeOf(street),
     ),
   ].sort((a, b) => a.start - b.start || b.end - a.end);
-  const candidates = [...streets, ...matchesOf(text, NUMBERED_LINE).filter(hasPostcodeNext)];
+  const lines = matchesOf(text, NUMBERED_LINE).filter(line =>
+    CLEAR_POSTCODE.test(postcodeOf(line)),
+  );
 
   return withoutOverlaps(
-    candidates.map(street => {
-      const end = street.end + restOfAddress(following(street)).length;
-      const value =
-        oneLine(text.slice(street.start, street.end)) +
-        text.slice(street.end, end).replace(/,? ?\n/g, ', ');
-      return { kind: 'address', value, text: value, start: street.start, end };
+    [...streets, ...lines].map(street => {
+      const rest = restOfAddress(following(street));
+      const value = oneLine(street.text) + rest.replace(/,? ?\n/g, ', ');
+      return {
+        kind: 'address',
+        value,
+        text: value,
+        start: street.start,
+        end: street.end + rest.length,
+      };
     }),
   );
 }
 
-/** "12 Ocean Drive", but not "12 May Dr Patel" or "a 3 hour drive". */
-function isProperName(street: string, following: string): boolean {
-  const hasPlainWord = /(?:^|\s)(?!d[aeio]\w*|l[ao]s?\b)[a-z]|\n/.test(street);
-  return (
-    !hasPlainWord &&
-    !(
-      /\b(dr|st)$/i.test(street) &&
-      /^\.? [A-Z][a-z]/.test(following) &&
-      !TO_UNIT.test(following) &&
-      /^\d+ (jan|feb|mar|apr|may|ju[nl]|aug|sep|oct|nov|dec)/i.test(street)
-    )
-  );
-}
-
-function postcodeIn(following: string): string | undefined {
-  if (!/\d{3}|[a-z]\d/i.test(following)) return undefined;
-  return TO_POSTCODE.flatMap(postcode => postcode.exec(following) ?? []).sort(
-    (a, b) => a.length - b.length,
-  )[0];
-}
-
-function restOfAddress(following: string): string {
-  const [unit = ''] = TO_UNIT.exec(following) ?? [];
-  const rest = following.slice(unit.length);
-  return unit + (postcodeIn(rest) ?? TO_TOWN.exec(rest)?.[0] ?? '');
+/** "12 Ocean Drive", but not "12 May Dr Patel" or "3 mile drive". */
+function isProperName(street: string): boolean {
+  return !street.includes('\n') && !LOWER_CASE_WORD.test(street) && !DATE_AND_DOCTOR.test(street);
 }

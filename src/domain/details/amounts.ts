@@ -1,18 +1,35 @@
-import type { Found } from './detail';
-import { anyOf, around, LETTER, matchesOf, pattern, rankBy, withoutOverlaps, words } from './text';
+import type { Found, Span } from './detail';
+import {
+  anyOf,
+  around,
+  LETTER,
+  matchesOf,
+  pattern,
+  rankBy,
+  upTo,
+  withoutOverlaps,
+  words,
+  type Match,
+  type Surroundings,
+} from './text';
 
 const CURRENCY = anyOf(`
   (?:US|CA?|AU?|NZ|HK|MX|R|S)?[$] [€£¥₹₩₺₽₪₱₫฿₦₴円] USD EUR GBP INR CAD AUD NZD CHF JPY CNY SEK NOK DKK
   PLN CZK HUF BRL MXN ZAR SGD HKD AED SAR MYR IDR THB NGN KES zł Kč
 `);
 const CURRENCY_BEFORE = pattern`(?<![${LETTER}])(?:${CURRENCY}|(?:Rs|Rp|kr)\.?|RM(?!\s)) {0,2}$`;
+const RAND = /\bR ?$/;
 const CURRENCY_AFTER = pattern`^(?:[,.]-)? ?${anyOf(`
   ${CURRENCY} kr euros? dollars? bucks quid rupees reais pesos
 `)}(?![${LETTER}\d])`;
 
-// 1 054,30 and 1'200.50; then 1,23,450.00, 1.249,90 and 84.20, with a stray space before the cents.
-const NUMBER =
-  /(?<![\d:/]|\d[.,])(?:\d{1,3}(?:[ ']\d{3}(?!\d)){1,3}(?:[.,]\d\d)?|\d+(?:[.,]\d+)*(?:(?:\. | \.)\d\d(?= *$))?)/m;
+// 1 054,30 and 1'200.50; then 1,23,450.00, 1.249,90 and 84.20, also with a stray space in it.
+const NUMBER = pattern`(?=\d)(?<![\d/]|\d[.,:])(?:
+  (?<![$£₹])\d{1,3}(?:[ ']\d{3}(?!\d)){1,3}(?:[.,]\d\d)?|
+  \d+(?:[.,]\d+){0,6}(?:(?:\. | \.)\d\d(?= ?(?:\n|$)))?
+)`;
+const WHOLE_AND_CENTS = /^(\d+|[1-9]\d{0,2}([.,])(?:\d{2,3}\2)*\d{3})(?:[.,](\d\d?))?$/;
+const CENTS = /[.,]\d\d$/;
 
 const TOTAL = words(`
   total amount balance due pay owe payable betrag gesamt[a-z]* rechnungsbetrag summe zahlen montant
@@ -30,59 +47,52 @@ const PER_UNIT = /^ ?\/ ?(kwh|kg|g|l|lb|oz|km|mi|min|gal|100 ?\w+)\b/i;
 
 /** Sums of money, totals first. */
 export function findAmounts(text: string, language: string): Found[] {
-  const amounts = matchesOf(text, NUMBER).flatMap(number => {
-    const preceding = text.slice(Math.max(0, number.start - 6), number.start);
-    const following = text.slice(number.end, number.end + 16);
-    const [prefix = ''] = CURRENCY_BEFORE.exec(preceding) ?? [];
-    const [suffix = ''] = CURRENCY_AFTER.exec(following) ?? [];
-    const rest = following.slice(suffix.length);
-    if (number.text.length > 16 || NOT_A_PRICE.test(rest) || PER_UNIT.test(rest)) return [];
-
-    const hasCents = /[.,]\d\d$/.test(number.text);
-    const spans = [];
-    if (prefix) spans.push({ start: number.start - prefix.length, end: number.end });
-    // In "Table 4 € 27,50" the sign belongs to the second number.
-    if (suffix && (hasCents || !/^ \d+[.,]\d\d(?![.\d])/.test(rest))) {
-      spans.push({ start: number.start, end: number.end + suffix.length });
-    }
-    if (hasCents && /\bR ?$/.test(preceding))
-      spans.push({ start: text.lastIndexOf('R', number.start), end: number.end });
-    if (hasCents && /^ *(\n|$)/.test(rest) && isBareTotal(number.text, around(text, number).lead)) {
-      spans.push(number);
-    }
-    if (spans.length === 0 || MISREAD_ICON.test(preceding + number.text + following.charAt(0)))
-      return [];
-    // In English, "$3.459" is a price of fuel and not thousands of dollars.
-    const hasMills = language === 'en' && /^[$£]/.test(prefix) && /^\d+\.\d{3}$/.test(number.text);
-    const value = hasMills ? number.text : toDecimal(number.text);
-    if (!value) return [];
-    return spans.map(({ start, end }): Found => ({
-      kind: 'amount',
-      value,
-      text: text.slice(start, end),
-      start,
-      end,
-    }));
-  });
-
+  const amounts = matchesOf(text, NUMBER).flatMap(number =>
+    readingsOf(text, number).flatMap(({ start, end }): Found[] => {
+      const written = text.slice(start, end);
+      // In English, "$3.459" is a price of fuel and not thousands of dollars.
+      const hasMills = language === 'en' && /^[$£] ?\d+\.\d{3}$/.test(written);
+      const value = hasMills ? number.text : toDecimal(number.text);
+      return value ? [{ kind: 'amount', value, text: written, start, end }] : [];
+    }),
+  );
   return rankBy(withoutOverlaps(amounts), amount => {
     const label = around(text, amount).lead.split(/\d/).pop() ?? '';
     return NAMES_PART.test(label) ? -1 : Number(NAMES_TOTAL.test(label));
   });
 }
 
+/** The number with what marks it as money, the likeliest reading first. */
+function readingsOf(text: string, number: Match): Span[] {
+  const { start, end } = number;
+  const preceding = upTo(text, start, 6);
+  const following = text.slice(end, end + 16);
+  const hasCents = CENTS.test(number.text);
+  const [prefix] =
+    CURRENCY_BEFORE.exec(preceding) ?? (hasCents ? RAND.exec(preceding) : null) ?? [];
+  const [suffix = ''] = CURRENCY_AFTER.exec(following) ?? [];
+  const rest = following.slice(suffix.length);
+  if (end - start > 16 || NOT_A_PRICE.test(rest) || PER_UNIT.test(rest)) return [];
+  if (MISREAD_ICON.test(preceding + number.text + following.charAt(0))) return [];
+
+  const readings: Span[] = [];
+  if (prefix) readings.push({ start: start - prefix.length, end });
+  // In "Table 4 € 27,50" the sign belongs to the second number.
+  const signsNext = !hasCents && /^ \d+[.,]\d\d(?![.\d])/.test(rest);
+  if (suffix && !signsNext) readings.push({ start, end: end + suffix.length });
+  if (hasCents && isBareTotal(number.text, around(text, number))) readings.push(number);
+  return readings;
+}
+
 /** "Total 84.20" needs no sign, but "Due 12.05" may be a day. */
-function isBareTotal(number: string, lead: string): boolean {
+function isBareTotal(number: string, { lead, after }: Surroundings): boolean {
   const mayBeDay = /^\d\d?\.(0\d|1[0-2])$/.test(number) && /^\W*due\W*$/i.test(lead);
-  return !mayBeDay && ENDS_IN_TOTAL.test(lead);
+  return !mayBeDay && after.trim() === '' && ENDS_IN_TOTAL.test(lead);
 }
 
 /** The last mark is the decimal one unless three digits follow it, so no region is needed. */
 function toDecimal(written: string): string | null {
-  const [, whole, , cents] =
-    /^(\d+|[1-9]\d{0,2}([.,])(?:\d{2,3}\2)*\d{3})(?:[.,](\d\d?))?$/.exec(
-      written.replace(/[ ']/g, ''),
-    ) ?? [];
+  const [, whole, , cents] = WHOLE_AND_CENTS.exec(written.replace(/[ ']/g, '')) ?? [];
   if (!whole || !/[1-9]/.test(written)) return null;
   return whole.replace(/\D/g, '') + (cents ? `.${cents}` : '');
 }

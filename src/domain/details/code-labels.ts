@@ -1,8 +1,10 @@
-import { anyOf, LETTER, pattern, words } from './text';
+import type { Span } from './detail';
+import { anyOf, LETTER, matchesOf, oneLine, pattern, upTo, words } from './text';
 
 /** Words that say by themselves that a code follows. */
 const CODE_WORD = anyOf(`
   [${LETTER}]{0,16}code otp pin m?tan pnr locator ref reference confirmation conf voucher coupon promo combination
+  keypad buzzer
   iban bic swift bsb awb utr crn rma referenz verwendungszweck aktenzeichen kassenzeichen gutschein
   r[ée]f[ée]rence réf c[óo]digo refer[eê]ncia localizador cup[óo][nm] (?:betalings)?kenmerk referentie
   codice riferimento [${LETTER}]{0,12}kod ocr
@@ -30,31 +32,61 @@ const COMPOUND = `${anyOf(`
   faktura boknings kund kolli
 `)}-?(?:nummer|nr)`;
 
-const NUMBER_OF = `(?:n[úu]m[ée]ro|n[.]?[°ºo]) (?:d[eio]l? )?${anyOf(`
-  ${NUMBERED} suivi cliente? contrato? compte seguimiento env[íi]o cuenta spedizione rastreio confirmaci[óo]n
+const NUMBER_OF = `(?:n[úu]m[ée]ro|n[.]?[°ºo])~(?:d[eio]l?~)?${anyOf(`
+  ${NUMBERED} suivi cliente? contrato? compte seguimiento env[íi]o cuenta spedizione rastreio
+  confirmaci[óo]n
 `)}`;
+
+// "Code de retrait 889201", "Juror ID 104882913"
+const CODE_OF = `(?:code~d[e']|c[óo]digo~de|codice(?:~di)?)~?[${LETTER}]{4,14}(?=~\\d{3})`;
+const ANY_ID =
+  '(?!phone|mobile|contact|tel|cell|fax)[a-z]{3,15}(?:~id|(?=~#))(?=[\\s:#]{1,3}[a-z-]{0,4}\\d{5})';
+const BEFORE_LONG_NUMBER = '(?=~?#|:?~[a-z-]{0,6}\\d[\\w-]{5})';
 
 export const CODE_LABEL = pattern`${words(`
-  (?:${NUMBERED}|${NUMBERED_IF_SAID})~${NUMBER_WORD} ${CODE_WORD}(?:[.]?~${NUMBER_WORD})? ${COMPOUND}
-  ${NUMBER_OF.replace(/ /g, '~')} ${NUMBERED} ${NUMBERED_IF_SAID}(?=~?#|:?~[a-z-]{0,6}\\d[\\w-]{5}) track~(?:&|and|en)~trace
-  (?!phone|mobile|contact|tel|cell|fax)[a-z]{3,15}(?:~id|(?=~#))(?=[\\s:#]{1,3}[a-z-]{0,4}\\d{5})
-  fedex dhl usps dpd gls
+  (?:${NUMBERED}|${NUMBERED_IF_SAID})~${NUMBER_WORD} ${CODE_OF} ${CODE_WORD}(?:[.]?~${NUMBER_WORD})?
+  ${COMPOUND} ${NUMBER_OF} ${NUMBERED} ${NUMBERED_IF_SAID}${BEFORE_LONG_NUMBER} ${ANY_ID}
+  one~time~password track~(?:&|and|en)~trace fedex dhl usps dpd gls
 `)}`;
 
-export const IS_CODE_WORD = pattern`^${CODE_WORD}(?![${LETTER}])`;
-export const IS_THING_ALONE = pattern`^${NUMBERED}$`;
+const IS_CODE_WORD = pattern`^${CODE_WORD}(?![${LETTER}])`;
+const IS_THING = pattern`^${NUMBERED}$`;
 
 /** What narrows a label down, for showing it: "Pickup" in "Pickup code". */
-export const QUALIFIER = pattern`${words(`
+const QUALIFIER = pattern`${words(`
   ${NUMBERED} ${NUMBERED_IF_SAID} verification security confirmation one~time login sign~in access door
   gate entry locker lockbox alarm promo discount voucher coupon referral invite sort record biller
   delivery ifsc swift wi~?fi
 `)} $`;
 
-export const OTHER_KIND_BEFORE = pattern`${words('zip postal post area country dialling dress error status exit source qr tax')}[ -]$`;
-export const OTHER_KIND = pattern`^${words('(?:post|zip|uni|en|de|fehler|dress)code (?:code|c[óo]digo)~postal code~of')}`;
+const CAPITALS =
+  /\b(otp|pin|tan|pnr|iban|bic|bsb|awb|utr|crn|rma|pcn|ifsc|ocr|id|po|dhl|usps|dpd|gls)\b|^.|(?<=wi-?)f/g;
 
-export const PASSWORD_LABEL = anyOf(`
-  pass(?:word|wort|phrase) pwd? pass(?=:) kennwort mot~de~passe mdp contrase[ñn]a clave wachtwoord senha l[öo]senord
-  (?:network|security|wi~?fi|wpa2?)~(?:key|pass) (?:wlan|netzwerk)-?schl[üu]ssel
-`);
+const OTHER_KIND_BEFORE = pattern`${words(`
+  zip postal post area country dialling dress error status exit source qr tax
+`)}[ -]$`;
+const OTHER_KIND = pattern`^${words(`
+  (?:post|zip|uni|en|de|fehler|dress)code (?:code|c[óo]digo)~postal code~of
+`)}`;
+
+export interface Label extends Span {
+  /** "PIN" says that a code follows, "Order number" that a number does, and "Order" only might. */
+  says: 'code' | 'number' | 'thing';
+}
+
+export function findLabels(text: string): Label[] {
+  return matchesOf(text, CODE_LABEL)
+    .filter(({ start }) => !OTHER_KIND_BEFORE.test(upTo(text, start, 12)))
+    .filter(({ start }) => !OTHER_KIND.test(text.slice(start, start + 20)))
+    .map(({ start, end, text: name }) => {
+      if (IS_CODE_WORD.test(name)) return { start, end, says: 'code' };
+      return { start, end, says: IS_THING.test(name) ? 'thing' : 'number' };
+    });
+}
+
+/** A label as it is shown: "PICKUP CODE" and "pickup code" are both "Pickup code". */
+export function nameOf(text: string, { start, end }: Span): string {
+  const [qualifier = ''] = QUALIFIER.exec(upTo(text, start, 16)) ?? [];
+  const name = oneLine(qualifier + text.slice(start, end)).toLowerCase();
+  return name.replace(CAPITALS, part => part.toUpperCase());
+}

@@ -60,7 +60,9 @@ function readingsOf(text: string, takenAt: Date, { language, dayFirst }: Locale)
   ];
 }
 
-function namesDay({ start }: ParsedResult): boolean {
+function namesDay({ start, end }: ParsedResult): boolean {
+  const years = [start.get('year'), (end ?? start).get('year')];
+  if (!years.every(year => year && year >= 1900 && year <= 2200)) return false;
   return start.isCertain('day') || start.isCertain('weekday') || start.tags().has(RELATIVE);
 }
 

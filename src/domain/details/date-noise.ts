@@ -6,16 +6,24 @@ import { ODD_MINUTE } from './times';
 
 const NOW = pattern`^${anyOf('now jetzt maintenant ahora nu ora adesso agora nyt sekarang')}$`;
 const AGO = pattern`${words('ago geleden fa sedan il~y~a hace vor(?=~\\d+~[a-z])')}`;
-const VAGUE = pattern`^(?:the )?(?:this|next|last|past) ?(?:\d+ )?(?:week|month|year|quarter|day|hour)s?$|weekday|^(?:on )?weekend$|\b(?:a|few) (?:sec|min)|^[+-]`;
+const VAGUE = pattern`^(?:the )?(?:this|next|last|past) ?(?:\d+ )?(?:week|month|year|quarter|day|hour)s?$|
+  weekday|^(?:on )?weekend$|\b(?:a|few) (?:sec|min)|^[+-]`;
 const DURATION = pattern`^${words('for after für pendant pour por durante voor per')}`;
 const FRACTION = /^\d\d?\/\d\d?$/;
-const INTRODUCES_DAY = pattern`${words('on for this next from you date (?<!\\d~)am le el op dia datum fecha')}[ :]*$`;
-const MEASURE = pattern`^ ?${words('cups? tsp tbsp teaspoons? tablespoons? inch(?:es)? lbs? oz miles? of off price stars? mile hours?')}`;
+const INTRODUCES_DAY = pattern`${words(`
+  on for this next from you date (?<!\\d~)am le el op dia datum fecha
+`)}[ :]*$`;
+const MEASURE = pattern`^ ?${words(`
+  cups? tsp tbsp teaspoons? tablespoons? inch(?:es)? lbs? oz miles? hours? of off price stars?
+`)}`;
+const KEPT = /\b(valid|held|hold it|available|kept) $/i;
 const CARD_EXPIRY = /\b(visa|mastercard|amex|card)\b.*\b(exp\w*|thru)\W*$/i;
 const SHORT_WORD = pattern`^[${LETTER}]{2,3}\.?$`;
 const VERSION = /\b(v|version|build|ios|android)\.? ?$/i;
 const NAMED_DAY = pattern`${words('happy black cyber throwback')} $`;
-const SALES_TALK = pattern`${words('order shop buy join up start started try download subscribe save apply us are~you usa')} $`;
+const SALES_TALK = pattern`${words(`
+  order shop buy join sign~up start started try download subscribe save apply us are~you usa
+`)} $`;
 // "Guten Morgen" and "por la mañana" are mornings, not tomorrow.
 const MORNING = pattern`${words('guten goede la esta')} (?:morgen|mañana)$`;
 const DAY_TO_DAY = pattern`${WEEKDAY} ?- ?${WEEKDAY}`;
@@ -28,38 +36,42 @@ export function isNoise(
   role: DateRole,
   takenAt: Date,
 ): boolean {
-  const { text, first, last } = mention;
+  const { text, first } = mention;
   const isIntroduced = role !== 'plain' || INTRODUCES_DAY.test(near.lead) || /^on /i.test(text);
 
-  if (NOW.test(text) || AGO.test(text) || VAGUE.test(text) || VERSION.test(near.before))
-    return true;
+  if ([NOW, AGO, VAGUE].some(noise => noise.test(text)) || VERSION.test(near.before)) return true;
   if (MORNING.test(near.before + text) || CALLED_OFF.test(near.after)) return true;
-  if (DURATION.test(text))
-    return !/\b(valid|held|hold it|available|kept) $/i.test(near.before) || first.isCertain('hour');
-  if (FRACTION.test(text))
-    return (
-      !isIntroduced ||
-      text === '24/7' ||
-      MEASURE.test(near.after) ||
-      CARD_EXPIRY.test(`${near.above} ${near.before}`)
-    );
-  if (
-    /^today$/i.test(text) &&
-    (SALES_TALK.test(near.before) ||
-      /^'s/i.test(near.after) ||
-      (text === 'Today' && !isIntroduced && /^,? [a-z]/.test(near.after)))
-  )
-    return true;
+  // "Held for 3 days" ends on a day, and "bake for 25 minutes" doesn't.
+  if (DURATION.test(text)) return !KEPT.test(near.before) || first.isCertain('hour');
+  if (FRACTION.test(text)) return !isIntroduced || isOtherFraction(text, near);
+  if (/^today$/i.test(text) && isFigureOfSpeech(text, near, isIntroduced)) return true;
 
   if (isWeekdayOnly(mention)) {
-    const isOpeningHours =
-      (last && last.get('weekday') !== first.get('weekday')) ||
-      DAY_TO_DAY.test(near.before.slice(-12) + text + near.after.slice(0, 12));
-    if ((isOpeningHours && role !== 'event') || NAMED_DAY.test(near.before)) return true;
+    if ((role !== 'event' && isOpeningHours(mention, near)) || NAMED_DAY.test(near.before))
+      return true;
     // "Sun cream", "so gut"
     if (SHORT_WORD.test(text) && (!isIntroduced || /\b(the|el) $/i.test(near.before))) return true;
   }
   return !isIntroduced && isStamp(mention, near, takenAt);
+}
+
+function isOtherFraction(text: string, { above, before, after }: Surroundings): boolean {
+  return text === '24/7' || MEASURE.test(after) || CARD_EXPIRY.test(`${above} ${before}`);
+}
+
+/** "Order today", "today's news", "Today I want to talk about…" */
+function isFigureOfSpeech(today: string, near: Surroundings, isIntroduced: boolean): boolean {
+  const opensSentence =
+    today === 'Today' &&
+    !isIntroduced &&
+    /^,? (?:[I|] )?[a-z]/.test(near.after) &&
+    !/\d/.test(near.after);
+  return opensSentence || SALES_TALK.test(near.before) || /^'s/i.test(near.after);
+}
+
+function isOpeningHours({ text, first, last }: Mention, { before, after }: Surroundings): boolean {
+  if (last && last.get('weekday') !== first.get('weekday')) return true;
+  return DAY_TO_DAY.test(before.slice(-12) + text + after.slice(0, 12));
 }
 
 /** "Today 9:12 AM" above a message, "Monday" above a list, "Today" in a tab bar. */

@@ -6,6 +6,7 @@ import { findDates, type FoundDate } from './dates';
 import type { Detail, DetailContext, Found } from './detail';
 import { findLinks } from './links';
 import { readLocale } from './locale';
+import { findPasswords } from './passwords';
 import { findPhones } from './phones';
 import { claim, tidy } from './text';
 
@@ -21,9 +22,10 @@ export function scan(recognized: string, context: DetailContext) {
     return found;
   };
 
+  const passwords = take(findPasswords(text));
   const links = take(findLinks(text));
   const amounts = take(findAmounts(text, locale.language));
-  const codes = take(findCodes(text));
+  const codes = [...passwords, ...take(findCodes(text))];
   const addresses = take(findAddresses(text));
   const phones = take(findPhones(text, locale.region));
   const dates = findDates(text, context.takenAt, locale);

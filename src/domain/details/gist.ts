@@ -10,6 +10,7 @@ const MAX_LINE_LENGTH = 120;
 /** A line with this many words says enough, so the first such line wins. */
 const ENOUGH_WORDS = 4;
 const WORD = pattern`[${LETTER}\u0370-\u1fff']{2,}|[\u3040-\ud7af]`;
+const STAMP = /^(\S+ )?\d\d?:\d\d( ?[ap]m)?$/i;
 
 interface GistOptions {
   title: string;
@@ -39,8 +40,8 @@ function when(
 ): string {
   const time = /\D/.test(clock) && !says(title, clock) ? clock : '';
   // "Tomorrow" in a title is out of date a day later, so only a numbered day counts as said.
-  if (dueIsSet || (says(title, text) && text.includes(String(Number(value.slice(8, 10))))))
-    return time;
+  const dayOfMonth = String(Number(value.slice(8, 10)));
+  if (dueIsSet || (says(title, text) && text.includes(dayOfMonth))) return time;
   const day = [formatDay(value.slice(0, 10)), time].filter(Boolean).join(', ');
   return role === 'due' || role === 'limit' ? `due ${day}` : day;
 }
@@ -54,7 +55,7 @@ function tellingLine(text: string, title: string): string {
   const candidates = lines
     .slice(titleLine + 1, titleLine + 1 + MAX_LINES)
     .map(line => line.slice(0, MAX_LINE_LENGTH))
-    .filter(line => tellingWords(line) > 0 && !says(title, line));
+    .filter(line => tellingWords(line) > 0 && !STAMP.test(line) && !says(title, line));
   return rankBy(candidates, tellingWords)[0] ?? '';
 }
 

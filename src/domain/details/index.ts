@@ -1,4 +1,4 @@
-export type { Detail, DetailContext, DetailKind } from './detail';
+export type { Detail, DetailKind } from './detail';
 export { findDetails, suggestDue } from './find-details';
 export { gistOf } from './gist';
 export { splitLinks } from './links';

@@ -1,12 +1,13 @@
 import type { Found, Span } from './detail';
 import { phoneNumbers } from './libraries';
-import { around, matchesOf, oneLine, pattern, withoutOverlaps, words } from './text';
+import { around, matchesOf, oneLine, pattern, withoutOverlaps, words, type Match } from './text';
 
 const MAX_CANDIDATES = 100;
 
 // Picking candidates here is many times quicker than the library's own search through a text.
 const CANDIDATE =
   /(?<![\w#*+=]|\w[-/]|\d[.,:])((?:\(?\+ ?)?\(?\d(?:[ .()/-]{0,3}\d){6,16})(?: ?(?:x|ext\.?) ?(\d{1,6}))?(?![\w%=]|[:,./-]\d)/i;
+// Dates, ranges of hours or years, decimals, and the keys of a keyboard.
 const OTHER_NUMBERS = pattern`
   (?:^| )(?:\d\d?([./-])\d\d?\1(?:\d\d){1,2}|(?:19|20)\d\d([./-])\d\d?\2\d\d?)(?:$| |-\d\d?[./])|
   ^\d\d?[./]\d\d\.? ?- ?\d\d?[./]\d\d|^(?:19|20)\d\d ?- ?(?:19|20)\d\d$|^\d+\.\d+$|(?:^| )\d \d \d`;
@@ -21,49 +22,49 @@ const WRAPPED = /(?<![\w)+-] ?\d|[\w)+-])[+(]?\d[\d ()-]{1,14}\n\d[\d -]{1,12}\d
 
 /** Numbers to call, in international form where the country is known. */
 export function findPhones(text: string, region: string): Found[] {
-  const isCalledPhone = (span: Span) => PHONE_WORD.test(around(text, span).lead);
-  const phone = (value: string | null, start: number, end: number, extension?: string): Found[] => {
-    if (!value) return [];
+  const readings = [
+    ...matchesOf(text, WRAPPED).flatMap(match => readWrapped(text, match, region)),
+    ...matchesOf(text, CANDIDATE)
+      .slice(0, MAX_CANDIDATES)
+      .flatMap(match => read(text, match, region)),
+  ];
+  return withoutOverlaps(readings).map(({ value, start, end }) => {
     const written = oneLine(text.slice(start, end)).replace(/^\((?!.*\))/, '');
-    return [
-      {
-        kind: 'phone',
-        value: extension ? `${value},${extension}` : value,
-        text: written,
-        start,
-        end,
-      },
-    ];
-  };
+    return { kind: 'phone', value, text: written, start, end };
+  });
+}
 
-  const wrapped = matchesOf(text, WRAPPED)
-    .filter(
-      number => isCalledPhone(number) && !validNumber(number.text.replace(/\n.*/, ''), region),
-    )
-    .flatMap(number => phone(validNumber(number.text, region), number.start, number.end));
+type Reading = Span & { value: string };
 
-  const whole = matchesOf(text, CANDIDATE)
-    .slice(0, MAX_CANDIDATES)
-    .flatMap(({ start, end, groups: [number = '', extension] }) => {
-      if (OTHER_NUMBERS.test(number) || countsUp(number)) return [];
-      // "020 7946 0958 24 hours a day"
-      const shorter = number.replace(/ \(?\d\d?([-/]\d\d?)?$/, '');
-      const dialled = number.replace(/\(0\)|[^\d+]/g, '');
-      const isPlainlyPhone =
-        isCalledPhone({ start, end }) ||
-        /^\+[1-9]\d{9}/.test(dialled) ||
-        NORTH_AMERICAN.test(number);
-      return [
-        ...phone(validNumber(number, region), start, end, extension),
-        ...phone(
-          shorter === number ? null : validNumber(shorter, region),
-          start,
-          start + shorter.length,
-        ),
-        ...phone(isPlainlyPhone && dialled.length <= 16 ? dialled : null, start, end, extension),
-      ];
-    });
-  return withoutOverlaps([...wrapped, ...whole]);
+function read(text: string, match: Match, region: string): Reading[] {
+  const [number = '', extension] = match.groups;
+  if (OTHER_NUMBERS.test(number) || countsUp(number)) return [];
+  const dial = (value: string) => [
+    { ...match, value: extension ? `${value},${extension}` : value },
+  ];
+
+  const valid = validNumber(number, region);
+  if (valid) return dial(valid);
+
+  // "020 7946 0958 24 hours a day"
+  const shorter = number.replace(/ \(?\d\d?([-/]\d\d?)?$/, '');
+  const value = shorter !== number && validNumber(shorter, region);
+  if (value) return [{ value, start: match.start, end: match.start + shorter.length }];
+
+  // A number from another country isn't valid here, but the text may vouch for it.
+  const digits = number.replace(/\(0\)|[^\d+]/g, '');
+  const hasPhoneShape = /^\+[1-9]\d{9}/.test(digits) || NORTH_AMERICAN.test(number);
+  return (hasPhoneShape || isCalledPhone(text, match)) && digits.length <= 16 ? dial(digits) : [];
+}
+
+function readWrapped(text: string, match: Match, region: string): Reading[] {
+  if (!isCalledPhone(text, match) || validNumber(match.text.replace(/\n.*/, ''), region)) return [];
+  const value = validNumber(match.text, region);
+  return value ? [{ ...match, value }] : [];
+}
+
+function isCalledPhone(text: string, number: Span): boolean {
+  return PHONE_WORD.test(around(text, number).lead);
 }
 
 /** A week of a calendar: "24 25 26 27 28". */
@@ -80,6 +81,7 @@ function validNumber(written: string, region: string): string | null {
     isSupportedCountry(region) ? region : undefined,
   );
   if (!number?.isValid()) return null;
+  // North Americans never split the last four digits, so "70 68 75 71 69" is a forecast.
   if (number.countryCallingCode === '1' && !/\d{4}$/.test(written)) return null;
   // Almost any digits are a valid number in Germany, but only India leaves out the leading 0.
   const isWrittenInFull =

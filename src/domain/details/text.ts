@@ -25,7 +25,7 @@ export function pattern(source: TemplateStringsArray, ...parts: string[]): RegEx
   return new RegExp(String.raw(source, ...parts).replace(/\n */g, ''), 'i');
 }
 
-type Match = Span & { groups: (string | undefined)[]; text: string };
+export type Match = Span & { groups: (string | undefined)[]; text: string };
 
 const globalTwins = new WeakMap<RegExp, RegExp>();
 
@@ -75,6 +75,11 @@ export function withoutOverlaps<T extends Span>(spans: T[]): T[] {
     kept.push(span);
   }
   return kept.sort((a, b) => a.start - b.start);
+}
+
+/** The `length` characters that end at `end`. */
+export function upTo(text: string, end: number, length: number): string {
+  return text.slice(Math.max(0, end - length), end);
 }
 
 export function oneLine(text: string): string {

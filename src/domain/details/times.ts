@@ -13,7 +13,7 @@ interface TimeOfDay {
 export const ODD_MINUTE = /\d:(?!59)\d[1-46-9]/;
 
 const MERIDIEM = '[ap]\\.?m\\b';
-const AT = words('at @ um ab om ore alle las kl[.]? klo [àa]s à');
+const AT = words('at @ um ab om ore alle las kl[.]? klo às à');
 // 14:30, 6.30pm, 7-9pm, 14h30, 18 Uhr, "ore 21"
 const CLOCK = pattern`(?<![${LETTER}\d:/]|\d[.,])([01]?\d|2[0-3])(?:[:.h]([0-5]\d))?(?:
   ( ?${MERIDIEM})|(?= ?(?:-|to|and) ?(\d\d?)(?:[:.]\d\d)? ?(${MERIDIEM}))|
@@ -21,13 +21,16 @@ const CLOCK = pattern`(?<![${LETTER}\d:/]|\d[.,])([01]?\d|2[0-3])(?:[:.h]([0-5]\
   (?<=${AT} [\d.]{1,5})(?=ish|[.,!?](?!\d)| ?$| (?:at|in|for|with|on)\b)
 )`;
 
+/** Words that may stand between a day and its time. */
 const FILLER = anyOf(`
-  ${AT} by before from between around about until time starts? starting start~time begins? doors(?:~open)?
-  kick~?off boarding boards gate~closes check~?in eta dep departs? departure arriv[a-z]+ after von zwischen gegen uhrzeit beginn abfahrt einlass heure de entre vers
-  a hora tussen van vanaf tijd dalle
+  ${AT} by before after from between around about until time starts? starting begins? doors(?:~open)?
+  kick~?off boarding boards gate~closes check~?in eta dep departs? departure arriv[a-z]+ von zwischen
+  gegen uhrzeit beginn abfahrt einlass heure de entre vers a hora tussen van vanaf tijd dalle
 `);
 const ONLY_FILLER = pattern`^[^${LETTER}\d]{0,6}(?:${FILLER}(?:[^${LETTER}\d]{1,4}|$)){0,3}$`;
 const SAME_CLAUSE = pattern`^[^.!?\d]{0,40}(?:${AT}|${words('between from tussen zwischen entre')}) $`;
+const THEN_THE_DAY = /^(?: ?- ?[\d:.apm ]{1,8})?(?: [A-Z]{2,4})?\W*(on )?$/;
+const ENDS_IN_PROSE = /(\b[a-z]+ (?!for |on )[a-z]+|\byou) (for |on )?$/;
 const BEFORE_LONE_TIME = pattern`(?:${AT}|${words('by before until soir')}) (?=\d)`;
 // Messengers put the time inside the bubble: "see you tomorrow 10:42".
 const SENT_AT = /\b[a-z]+ [A-Za-z]*(?:day|morrow|night)[.!?]* \d\d?:\d\d(?: ?[APap][Mm])?\W*$/;
@@ -43,16 +46,17 @@ export function timeOf(
   const { first, text } = mention;
   // "Friday midnight" is the end of Friday, where 00:00 would be its start.
   if (/midnight/i.test(text)) return null;
-  if (ODD_MINUTE.test(text + near.after) && SENT_AT.test(near.before + text + near.after))
-    return null;
+  const sentence = near.before + text + near.after;
+  if (ODD_MINUTE.test(text + near.after) && SENT_AT.test(sentence)) return null;
+
   const time = first.isCertain('hour')
     ? {
         hour: first.get('hour') ?? 0,
         minute: first.get('minute') ?? 0,
         text: readClock(text)?.text ?? '',
       }
-    : timeNearby(near, linesBelow);
-  return time && onFullClock(time, near.before + text + near.after);
+    : (timeOnLine(near) ?? timeBelow(near, linesBelow) ?? timeAbove(near));
+  return time && onFullClock(time, sentence);
 }
 
 /** "Call the dentist at 3pm" names no day, and means this one. */
@@ -60,49 +64,40 @@ export function findLoneTime(text: string): (TimeOfDay & Span) | null {
   for (const { end: start } of matchesOf(text, BEFORE_LONE_TIME)) {
     const { before, after } = around(text, { start, end: start });
     const time = readClock(after);
-    if (time?.before === '')
-      return { ...onFullClock(time, before + after), start, end: start + time.text.length };
+    if (time?.before !== '') continue;
+    return { ...onFullClock(time, before + after), start, end: start + time.text.length };
   }
   return null;
 }
 
-function timeNearby(
-  { before, after, above }: Surroundings,
-  linesBelow: string[],
-): TimeOfDay | null {
+function timeOnLine({ before, after }: Surroundings): TimeOfDay | null {
   const later = readClock(after);
   if (later && (ONLY_FILLER.test(later.before) || SAME_CLAUSE.test(later.before))) return later;
   const earlier = readClock(before);
-  if (earlier && /^(?: ?- ?[\d:.apm ]{1,8})?(?: [A-Z]{2,4})?\W*(on )?$/.test(earlier.after))
-    return earlier;
+  return earlier && THEN_THE_DAY.test(earlier.after) ? earlier : null;
+}
+
+function timeBelow({ before, after }: Surroundings, lines: string[]): TimeOfDay | null {
+  const distance = lines.findIndex(line => CLOCK.test(line));
+  const time = readClock(lines[distance] ?? '');
+  if (!time || !ONLY_FILLER.test(time.before)) return null;
+  if (lines.slice(1, distance).some(line => /\d/.test(line))) return null;
+
+  const labels = [time.before, lines[distance - 1] ?? ''];
+  const isLabelled = labels.some(label => /[a-z]/i.test(label) && ONLY_FILLER.test(label));
+  if (isLabelled || !time.text.includes(':')) return time;
 
   // A bare clock under a sentence is when that message was sent.
-  const isHeading =
-    !/[a-z!?]/i.test(after) && !/(\b[a-z]+ ){2}$|\byou $/.test(before.replace(/\b(for|on) $/, ''));
-  for (const [distance, line] of linesBelow.entries()) {
-    const time = readClock(line);
-    if (!time) {
-      if (/\d/.test(line) && distance > 0) break;
-      continue;
-    }
-    if (!ONLY_FILLER.test(time.before)) break;
-    const previous = linesBelow[distance - 1] ?? '';
-    const isLabelled =
-      /[a-z]/i.test(time.before) || (/[a-z]/i.test(previous) && ONLY_FILLER.test(previous));
-    const couldBeStamp =
-      time.text.includes(':') && (ODD_MINUTE.test(line) || !/^ ?(-|to) ?\d/.test(time.after));
-    return isLabelled || !couldBeStamp || (isHeading && distance === 0 && time.minute % 5 === 0)
-      ? time
-      : null;
-  }
-  const heading = readClock(above);
-  return heading &&
-    !before &&
-    /^\W*(time\W*)?$/i.test(heading.before) &&
-    /m$/i.test(heading.text) &&
-    heading.minute % 15 === 0
-    ? heading
-    : null;
+  const isSentence = /[a-z!?]/i.test(after) || ENDS_IN_PROSE.test(before);
+  const isRange = /^ ?(-|to) ?\d/.test(time.after);
+  return !ODD_MINUTE.test(time.text) && (isRange || (!isSentence && distance === 0)) ? time : null;
+}
+
+/** The status bar's clock is above a date too, so this asks for AM or PM and a quarter hour. */
+function timeAbove({ above, before }: Surroundings): TimeOfDay | null {
+  const time = before === '' ? readClock(above) : null;
+  const isPlanned = time && /m$/i.test(time.text) && time.minute % 15 === 0;
+  return isPlanned && ONLY_FILLER.test(time.before) ? time : null;
 }
 
 function readClock(line: string): (TimeOfDay & { before: string; after: string }) | null {

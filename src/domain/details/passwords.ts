@@ -1,0 +1,35 @@
+import { nameOf } from './code-labels';
+import { code } from './code-shapes';
+import type { Found } from './detail';
+import { matchesOf, pattern, upTo, words } from './text';
+
+const LABEL = words(`
+  pass(?:word|wort|phrase) pwd? pass(?=:) kennwort mot~de~passe mdp contrase[ñn]a clave wachtwoord
+  senha l[öo]senord (?:network|security|wi~?fi|wpa2?)~(?:key|pass) (?:wlan|netzwerk)-?schl[üu]ssel
+`);
+const PASSWORD = pattern`(?<![?&/=._-])(${LABEL})
+  ((?: (?:for |del? |du )?(?:the )?wi-?fi)?(?:\s${words('is ist lautet est es é')})? ?[:=-]?\s{0,3}["“]?)
+  ([^\s"”]{4,63})
+  (?=["”]?( ?$| ?\n)|[\s"”])`;
+
+const NOT_A_PASSWORD = pattern`^(?:
+  \W+$|https?:|www\.|\d\d?:\d\d|[$€£][\d.,]+$|
+  ${words('incorrect wrong invalid required show hide cancel connect join share changed')}\W?$
+)`;
+const NO_PLAIN_WORD = /\d|[a-z][A-Z]|\w[_@#$]/;
+const WIFI = /wi-?fi|wlan|ssid|network/i;
+
+/** A password may hold any character, so it is claimed before "$12" or "a.io" in it can be. */
+export function findPasswords(text: string): Found[] {
+  return matchesOf(text, PASSWORD).flatMap(match => {
+    const [name = '', gap = '', word = '', lineEnd] = match.groups;
+    const label = { start: match.start, end: match.start + name.length };
+    const start = label.end + gap.length;
+    const value = word.replace(/[.,]$/, '');
+    if (gap === '' || NOT_A_PASSWORD.test(value)) return [];
+
+    const isPointedAt = /[:=] ?$/.test(gap) || WIFI.test(upTo(text, start, 90));
+    const isPassword = NO_PLAIN_WORD.test(value) || (isPointedAt && lineEnd !== undefined);
+    return isPassword ? [code(value, start, nameOf(text, label))] : [];
+  });
+}
