@@ -7,8 +7,8 @@ export const WORD = `[${LETTER}][${LETTER}'.-]{0,24}`;
 
 const TOWN = `[${UPPER}][${LETTER}'-]{1,24}(?:\\.? (?:am |an der |de |upon |sur )?[${UPPER}][${LETTER}'-]{1,24}){0,2}`;
 const STATE = anyOf(`
-  A[BKLRZ] BC C[AOT] D[CE] FL GA HI I[ADLN] K[SY] LA M[ABDEINOST] N[BCDEHJLMSTVY] O[HKNR] P[AER] QC RI
-  S[ACDK] T[NX] UT V[AT] W[AIVY] NSW VIC QLD TAS ACT
+  A[BKLRZ] BC C[AOT] D[CE] FL GA HI I[ADLN] K[SY] LA M[ABDEINOST] N[BCDEHJLMSTVY] O[HKNR] P[AER]
+  QC RI S[ACDK] T[NX] UT V[AT] W[AIVY] NSW VIC QLD TAS ACT
 `);
 
 const BRITISH = '[a-z]{1,2}\\d[a-z\\d]? ?\\d(?![ap]m)[a-z]{2}';

@@ -8,8 +8,8 @@ const HOUSE_LAST = `${HOUSE}(?![${LETTER}\\d%]|[.:]\\d|,\\d\\d?\\b| (?:min|km|mi
 
 // "10 minutes down the road" has the shape of an address.
 const NOT_A_NAME = words(`
-  a an and or to of in on at by for from with is are was your my our this that per am pm x
-  mins? minutes? hours? hrs? days? weeks? years? miles? km blocks? people more the~(?:street|road|lane)
+  a an and or to of in on at by for from with is are was your my our this that per am pm x mins?
+  minutes? hours? hrs? days? weeks? years? miles? km blocks? people more the~(?:street|road|lane)
 `);
 const NAME = `(?:(?!${NOT_A_NAME})(?:${WORD}|\\d{1,3}(?:st|nd|rd|th))\\s){1,4}`;
 const COMPASS = '(?: (?:[ns][ew]|[nsew]|north|south|east|west)(?=[,.\\n]|$| #))?';
@@ -28,8 +28,8 @@ const CLEAR_STREETS = [
   `)} |c/ ?)(?:${WORD} ){0,4}?(?:${WORD},? )?(?:n[.]?[º°] ?)?${HOUSE_LAST}`,
   // An English recognizer reads ß as B, R, lB or ll.
   pattern`${STARTS}(?:${anyOf('neuer? alter? gro(?:ß|ss)e kleine nieuwe oude van')} )?(?:[${LETTER}-]{3,30}|[${LETTER}]{3,20}er )${anyOf(`
-    stra(?:ß|ss|l?[br]|ll)e str[.]? weg platz allee gasse damm ufer straat laan gracht plein kade singel
-    dijk gatan v[äa]gen gade vej veien katu
+    stra(?:ß|ss|l?[br]|ll)e str[.]? weg platz allee gasse damm ufer straat laan gracht plein kade
+    singel dijk gatan v[äa]gen gade vej veien katu
   `)} ${HOUSE_LAST}`,
   pattern`\bp\.?o\.? box \d{1,6}\b`,
 ];

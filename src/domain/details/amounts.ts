@@ -14,8 +14,8 @@ import {
 } from './text';
 
 const CURRENCY = anyOf(`
-  (?:US|CA?|AU?|NZ|HK|MX|R|S)?[$] [€£¥₹₩₺₽₪₱₫฿₦₴円] USD EUR GBP INR CAD AUD NZD CHF JPY CNY SEK NOK DKK
-  PLN CZK HUF BRL MXN ZAR SGD HKD AED SAR MYR IDR THB NGN KES zł Kč
+  (?:US|CA?|AU?|NZ|HK|MX|R|S)?[$] [€£¥₹₩₺₽₪₱₫฿₦₴円] USD EUR GBP INR CAD AUD NZD CHF JPY CNY SEK NOK
+  DKK PLN CZK HUF BRL MXN ZAR SGD HKD AED SAR MYR IDR THB NGN KES zł Kč
 `);
 const CURRENCY_BEFORE = pattern`(?<![${LETTER}])(?:${CURRENCY}|(?:Rs|Rp|kr)\.?|RM(?!\s)) {0,2}$`;
 const RAND = /\bR ?$/;
@@ -32,14 +32,14 @@ const WHOLE_AND_CENTS = /^(\d+|[1-9]\d{0,2}([.,])(?:\d{2,3}\2)*\d{3})(?:[.,](\d\
 const CENTS = /[.,]\d\d$/;
 
 const TOTAL = words(`
-  total amount balance due pay owe payable betrag gesamt[a-z]* rechnungsbetrag summe zahlen montant
-  régler payer importe pagar bedrag totaal betalen importo totale valor
+  total amount balance due pay owe payable betrag gesamt[a-z]* rechnungsbetrag summe zahlen
+  montant régler payer importe pagar bedrag totaal betalen importo totale valor
 `);
 const NAMES_TOTAL = pattern`${TOTAL}`;
 const ENDS_IN_TOTAL = pattern`${TOTAL}(?: is| of)?[ :]*$`;
 const NAMES_PART = pattern`${words(`
-  sub~?total tax vat gst mwst tva iva btw shipping delivery fee tip discount saved? was previous last
-  min minimum available avl limit
+  sub~?total tax vat gst mwst tva iva btw shipping delivery fee tip discount saved? was previous
+  last min minimum available avl limit
 `)}`;
 const NOT_A_PRICE = pattern`^(?:[a-z%]|:\d| ?${words('million billion trillion bn mio mrd crore')})`;
 const MISREAD_ICON = /(^|\n)[$£€]\d\)$|¥ ?\d\D?$/;

@@ -20,7 +20,7 @@ const BEFORE_LABEL = pattern`(?<![\w-])((?:[a-z]{1,3}-)?\d{3}[ -]\d{3}|[a-z\d-]{
   your the dein ihr votre ton tu su je uw jouw il o din
 `)}[^.!?]{1,40}$`;
 // "Use 482913 to sign in"
-const TO_ENTER = pattern`\b((?:use|enter|quote|show)\s)(\d{4,8}|[a-z]{2,12}\d[a-z\d]{1,8})(?=\s(?:to|at|for|when|on)\s)`;
+const TO_ENTER = pattern`\b((?:use|enter|quote|show)\s)(\d{4,8}|[a-z]{2,12}\d[a-z\d]{1,8})(?=\s(?:to|at|for|when|on)\s|\.(?:\s|$))`;
 const ALONE_ON_LINE = /(?<=^#?)(?:[A-Z\d][A-Z\d-]{3,24}|\d{3} \d{3}|\d(?: \d){3,7})(?= ?$)/m;
 
 // A date, a sum, a time or quantity, or the last digits of a hidden number.

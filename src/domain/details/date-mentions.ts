@@ -60,9 +60,10 @@ function readingsOf(text: string, takenAt: Date, { language, dayFirst }: Locale)
   ];
 }
 
-function namesDay({ start, end }: ParsedResult): boolean {
+function namesDay({ start, end, text }: ParsedResult): boolean {
   const years = [start.get('year'), (end ?? start).get('year')];
   if (!years.every(year => year && year >= 1900 && year <= 2200)) return false;
+  if (/\bthis (morning|afternoon|evening)/i.test(text)) return true;
   return start.isCertain('day') || start.isCertain('weekday') || start.tags().has(RELATIVE);
 }
 

@@ -39,8 +39,11 @@ export function isNoise(
   const { text, first } = mention;
   const isIntroduced = role !== 'plain' || INTRODUCES_DAY.test(near.lead) || /^on /i.test(text);
 
-  if ([NOW, AGO, VAGUE].some(noise => noise.test(text)) || VERSION.test(near.before)) return true;
+  if (NOW.test(text) || VAGUE.test(text) || VERSION.test(near.before)) return true;
   if (MORNING.test(near.before + text) || CALLED_OFF.test(near.after)) return true;
+  // Outside a sentence, "2 days ago" is when something was posted.
+  if (AGO.test(text))
+    return role === 'record' || !(role === 'due' || /\b[a-z]+ $/.test(near.before));
   // "Held for 3 days" ends on a day, and "bake for 25 minutes" doesn't.
   if (DURATION.test(text)) return !KEPT.test(near.before) || first.isCertain('hour');
   if (FRACTION.test(text)) return !isIntroduced || isOtherFraction(text, near);
@@ -71,6 +74,7 @@ function isFigureOfSpeech(today: string, near: Surroundings, isIntroduced: boole
 
 function isOpeningHours({ text, first, last }: Mention, { before, after }: Surroundings): boolean {
   if (last && last.get('weekday') !== first.get('weekday')) return true;
+  if (/^closed\W+opens $/i.test(before)) return true;
   return DAY_TO_DAY.test(before.slice(-12) + text + after.slice(0, 12));
 }
 

@@ -6,29 +6,34 @@ export type DateRole = 'due' | 'limit' | 'event' | 'plain' | 'record';
 const CUES: [DateRole, string][] = [
   [
     'due',
-    `due overdue deadline payable (?:pay|paid|received|submitted|returned)~(?:by|before) last~(?:date|day)
-     f[äa]llig(?:keit[a-z]*)? zahlbar zahlungsziel [a-z]*frist [ée]ch[ée]ance l[íi]mite vencimi?ento vence plazo
-     vervaldatum uiterlijk scadenza förfallodatum förfaller eräpäivä`,
+    `due overdue deadline payable (?:pay|paid|received|submitted|returned)~(?:by|before)
+     last~(?:date|day) f[äa]llig(?:keit[a-z]*)? zahlbar zahlungsziel [a-z]*frist [ée]ch[ée]ance
+     l[íi]mite vencimi?ento vence plazo vervaldatum uiterlijk scadenza förfallodatum förfaller
+     eräpäivä`,
   ],
   [
     'limit',
-    `by(?=\\W*(?:the\\W*)?$|~\\d) before until till? through thru within later~than expir[a-z]+ exp ends? closes? renews? renewal
-     bis sp[äa]testens endet avant jusqu'(?:au|à) antes hasta caduca v[oó][oó]r(?=\\W*$) tot t/m verloopt entro scade até senast`,
+    `by(?=\\W*(?:the\\W*)?$|~\\d) before until till? through thru within later~than expir[a-z]+
+     exp ends? closes? renews? renewal bis sp[äa]testens endet avant jusqu'(?:au|à) antes hasta
+     caduca v[oó][oó]r(?=\\W*$) tot t/m verloopt entro scade até senast`,
   ],
   [
     'event',
-    `appointment appt departs? departure departing boarding check~?in arriv[a-z]+ delivery expected estimated
-     (?:be|being)~(?:[a-z]+ed|sent|paid) (?:re)?scheduled (?:booked|confirmed)~for (?:moved|changed|postponed)~to new~date next~[a-z]+(?:~date)?
-     starts? pick~?up when termin abfahrt abflug zustellung lieferung rendez-vous rdv d[ée]part livraison
-     cita salida entrega afspraak vertrek bezorging appuntamento consulta`,
+    `appointment appt departs? departure departing boarding check~?in arriv[a-z]+ delivery
+     expected estimated (?:be|being)~(?:[a-z]+ed|sent|paid) (?:re)?scheduled
+     (?:booked|confirmed)~for (?:moved|changed|postponed)~to new~date next~[a-z]+(?:~date)?
+     starts? pick~?up when termin abfahrt abflug zustellung lieferung rendez-vous rdv d[ée]part
+     livraison cita salida entrega afspraak vertrek bezorging appuntamento consulta`,
   ],
   [
     'record',
-    `issued? dated placed ordered purchased delivered shipped dispatched sent received paid posted published
-     updated edited created modified joined seen signed booked debited credited generated printed born birth dob as~of
-     (?:invoice|statement|bill|billing|order|transaction|purchase|booking)~(?:date|period) period last~[a-z]+
-     vom (?:rechnungs|bestell)datum ausgestellt bestellt zugestellt(?=~am) [ée]mise? livré date~de~factur[a-z]+
-     emisi[óo]n emitid[ao] entregado fecha~de~factura factuurdatum besteld emess[ao]`,
+    `issued? dated placed ordered purchased delivered shipped dispatched sent received paid
+     posted published updated edited created modified joined seen signed booked debited credited
+     generated printed born birth dob as~of
+     (?:invoice|statement|bill|billing|order|transaction|purchase|booking)~(?:date|period) period
+     last~[a-z]+ vom (?:rechnungs|bestell)datum ausgestellt bestellt zugestellt(?=~am) [ée]mise?
+     livré date~de~factur[a-z]+ emisi[óo]n emitid[ao] entregado fecha~de~factura factuurdatum
+     besteld emess[ao]`,
   ],
 ];
 

@@ -2,8 +2,8 @@ import type { Locale } from './locale';
 import { anyOf, CLAIMED, everywhere, LETTER, pattern, words } from './text';
 
 const MONTH = `${anyOf(`
-  jan ene gen f[eé][bv] m[aä]a?r a[pbv]r ma[yijg] mei ju[nli] giu lug aug ago ao[uû] se[pt] o[cktu]t
-  nov d[eéi][cz]
+  jan ene gen f[eé][bv] m[aä]a?r a[pbv]r ma[yijg] mei ju[nli] giu lug aug ago ao[uû] se[pt]
+  o[cktu]t nov d[eéi][cz]
 `)}[${LETTER}]{0,7}`;
 const DAY = '\\d\\d?(?:st|nd|rd|th)?';
 
@@ -13,17 +13,24 @@ const WRAP_IN_DATE = pattern`\n(?:
     \b(?:by|on|due|until|before|in|within|[a-z]{3,6}day) ${DAY}|(?:^|\n)${DAY}) ?\n)|
   (?<=\b${MONTH} ?\n)(?=${DAY}(?:[,.]?(?:\n|$)|[,.] | at ))
 )`;
-const NUMBER_BEFORE_MONTH = pattern`\b(\d\d?(?= ${MONTH} ${DAY}, ?20\d\d)|(?!20)\d{4}(?= ${MONTH})) `;
+// A number next to a whole date is not part of it: "(8 Sep 12, 2010", "15 Oct 12 guests".
+const NUMBER_BEFORE_MONTH = pattern`\b(
+  \d{1,4}(?= ${MONTH} ${DAY}, ?20\d\d)|
+  \d\d?(?= ${MONTH} ${DAY}(?:\n|$))(?<=\b${MONTH} \d\d?)|
+  (?!20)\d{4}(?= ${MONTH})
+) `;
 const NUMBER_AFTER_MONTH = pattern`((?<![\d:.])${DAY}\.? ${MONTH},?) (?=(\d{1,4})\b(?![:.]\d| ?[ap]m| uhr))`;
 const SHORT_DOTTED_DATE = pattern`(?<![\d.])(?=\d)(?<!${words('at um om kl v version')}\.? ?)
   (\d\d?)\.(0?[1-9]|1[0-2])\.(\d\d)?(?!\.?\d)`;
+const WEEK_THEN_DAY = /\b(next week),?(?: on)? ([a-z]{3,6}day)\b/gi;
 const DECIMAL = /(?<![\d.])\d{3,9}\.\d\d?(?![.\d])/g;
 const WITHIN = /\binnerhalb von\b|\bbinnen(?= \d+ tagen)|\bsous(?= \d+ jours)/i;
 
 // chrono-node's time multiplies with each length of time in a row, so "1 day 2 h 5 min" is cut after two.
 const TIME_UNIT = words(`
-  [smhdwy] (?:hr|mon?|yr|qtr|hour|day|month|quarter|year)s? (?:se[ck]|min|wee?k|maand|dag)[a-z]{0,6} uur
-  uren jaar jaren jr or[ae] giorn[oi] settiman[ae] mes[ei] ann[oi] detik menit jam hari minggu bulan tahun
+  [smhdwy] (?:hr|mon?|yr|qtr|hour|day|month|quarter|year)s?
+  (?:se[ck]|min|wee?k|maand|dag)[a-z]{0,6} uur uren jaar jaren jr or[ae] giorn[oi] settiman[ae]
+  mes[ei] ann[oi] detik menit jam hari minggu bulan tahun
   (?:tun[nt]|päiv|viik|kuukau|vuo)[a-zä]{1,4}
 `);
 const TWO_UNITS_OF_MORE = pattern`(${TIME_UNIT}.{1,24}?${TIME_UNIT}).(?=.{0,24}?${TIME_UNIT})`;
@@ -36,6 +43,10 @@ export function respell(text: string, takenAt: Date, { dayFirst }: Locale): stri
   return text
     .replace(everywhere(WRAP_IN_DATE), ' ')
     .replace(/\b0(?=ct)/gi, 'O')
+    .replace(
+      WEEK_THEN_DAY,
+      (whole, week: string, day: string) => day + week.padStart(whole.length - day.length),
+    )
     .replace(DECIMAL, number => CLAIMED.repeat(number.length))
     .replace(everywhere(WITHIN), within =>
       /sous/i.test(within) ? 'dans' : 'in'.padEnd(within.length),

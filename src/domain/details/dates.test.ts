@@ -22,6 +22,8 @@ describe('the day', () => {
     ['we can keep it until 21\nOctober', '2026-10-21'],
     ['Rent is due on the 1st', '2026-11-01'],
     ['Quiz is Thursday 22nd', '2026-10-22'],
+    ['Lunch next week on Friday', '2026-10-16'],
+    ['Ring the vet this afternoon', '2026-10-07'],
     ['Slides by end of week please', '2026-10-09'],
     ['Need it by EOD', '2026-10-07'],
     ['Trial: 4 days left', '2026-10-11'],
@@ -105,6 +107,9 @@ describe('among several dates', () => {
   test.each([
     ['Issued 6 Oct 2026\nDue 27 Oct 2026', '2026-10-27'],
     ['Invoice date Due date\nOct 1, 2026 Oct 31, 2026', '2026-10-31'],
+    ['Issued Due\nOct 1 Oct 31', '2026-10-31'],
+    ['Issued Due\n1 Oct 2026 31 Oct 2026', '2026-10-31'],
+    ['Due date Invoice date\n10/31/2026 10/01/2026', '2026-10-31'],
     ['Entries open Oct 12\nDeadline: Nov 2', '2026-11-02'],
     ['Your visit on 9 Oct has been moved to 16 Oct', '2026-10-16'],
     ['Delivery Friday by end of day', '2026-10-09'],
@@ -119,6 +124,7 @@ describe('among several dates', () => {
 
 test.each([
   ['Payment due 18 September', '2026-09-18'],
+  ['Was due 3 days ago', '2026-10-04'],
   ['Overdue since 2 May', '2026-05-02'],
   ['Due date\nMar 3, 2024', '2024-03-03'],
 ])('an overdue bill stays overdue: %j', (text, expected) => expect(due(text)).toBe(expected));
@@ -140,6 +146,7 @@ test.each([
   'Stir in 2/3 cup of oats',
   'Open Mon-Sat 8am-6pm',
   'Here for 24/7',
+  'Closed · Opens 9 AM Thu',
   'Happy Friday!',
   'I sat in the sun',
   'We met last Thursday',

@@ -7,15 +7,17 @@ const MAX_CANDIDATES = 100;
 // Picking candidates here is many times quicker than the library's own search through a text.
 const CANDIDATE =
   /(?<![\w#*+=]|\w[-/]|\d[.,:])((?:\(?\+ ?)?\(?\d(?:[ .()/-]{0,3}\d){6,16})(?: ?(?:x|ext\.?) ?(\d{1,6}))?(?![\w%=]|[:,./-]\d)/i;
-// Dates, ranges of hours or years, decimals, and the keys of a keyboard.
+// Dates, ranges of hours or years, decimals, IP addresses and the keys of a keyboard.
 const OTHER_NUMBERS = pattern`
   (?:^| )(?:\d\d?([./-])\d\d?\1(?:\d\d){1,2}|(?:19|20)\d\d([./-])\d\d?\2\d\d?)(?:$| |-\d\d?[./])|
-  ^\d\d?[./]\d\d\.? ?- ?\d\d?[./]\d\d|^(?:19|20)\d\d ?- ?(?:19|20)\d\d$|^\d+\.\d+$|(?:^| )\d \d \d`;
+  ^\d\d?[./]\d\d\.? ?- ?\d\d?[./]\d\d|^(?:19|20)\d\d ?- ?(?:19|20)\d\d$|^\d+\.\d+$|
+  ^[12]\d\d?(?:\.\d{1,3}){3}$|(?:^| )\d \d \d`;
 const NORTH_AMERICAN = /^\(\d{3}\) ?\d{3}-\d{4}$/;
 const PHONE_WORD = pattern`${words(`
-  call calling ring dial text phone tel telephone ph mobile mob cell hotline helpline whatsapp contact
-  reach telefon[a-z]* rufnummer rufen ruf handy mobil tél téléphone appelez appeler tel[ée]fono tel[ée]fone
-  tfno llam[ae][a-z]* m[óo]vil telefoon[a-z]* bel chiama ligue (?:my|her|his|their|new)~number
+  call calling ring dial text phone tel telephone ph mobile mob cell hotline helpline whatsapp
+  contact reach telefon[a-z]* rufnummer rufen ruf handy mobil tél téléphone appelez appeler
+  tel[ée]fono tel[ée]fone tfno llam[ae][a-z]* m[óo]vil telefoon[a-z]* bel chiama ligue
+  (?:my|her|his|their|new)~number
 `)}\D{0,30}$`;
 
 const WRAPPED = /(?<![\w)+-] ?\d|[\w)+-])[+(]?\d[\d ()-]{1,14}\n\d[\d -]{1,12}\d(?![\w:])/;
@@ -84,9 +86,8 @@ function validNumber(written: string, region: string): string | null {
   // North Americans never split the last four digits, so "70 68 75 71 69" is a forecast.
   if (number.countryCallingCode === '1' && !/\d{4}$/.test(written)) return null;
   // Almost any digits are a valid number in Germany, but only India leaves out the leading 0.
-  const isWrittenInFull =
-    region === 'IN' ||
-    /^(\+|00)/.test(dialled) ||
-    dialled.endsWith(number.formatNational().replace(/\D/g, ''));
+  const national = number.formatNational();
+  const isNationalForm = /\D/.test(national) && dialled.endsWith(national.replace(/\D/g, ''));
+  const isWrittenInFull = isNationalForm || region === 'IN' || /^(\+|00)/.test(dialled);
   return isWrittenInFull ? number.number : null;
 }

@@ -13,7 +13,7 @@ interface TimeOfDay {
 export const ODD_MINUTE = /\d:(?!59)\d[1-46-9]/;
 
 const MERIDIEM = '[ap]\\.?m\\b';
-const AT = words('at @ um ab om ore alle las kl[.]? klo às à');
+const AT = words('at around @ um ab om ore alle las kl[.]? klo às à');
 // 14:30, 6.30pm, 7-9pm, 14h30, 18 Uhr, "ore 21"
 const CLOCK = pattern`(?<![${LETTER}\d:/]|\d[.,])([01]?\d|2[0-3])(?:[:.h]([0-5]\d))?(?:
   ( ?${MERIDIEM})|(?= ?(?:-|to|and) ?(\d\d?)(?:[:.]\d\d)? ?(${MERIDIEM}))|
@@ -23,9 +23,10 @@ const CLOCK = pattern`(?<![${LETTER}\d:/]|\d[.,])([01]?\d|2[0-3])(?:[:.h]([0-5]\
 
 /** Words that may stand between a day and its time. */
 const FILLER = anyOf(`
-  ${AT} by before after from between around about until time starts? starting begins? doors(?:~open)?
-  kick~?off boarding boards gate~closes check~?in eta dep departs? departure arriv[a-z]+ von zwischen
-  gegen uhrzeit beginn abfahrt einlass heure de entre vers a hora tussen van vanaf tijd dalle
+  ${AT} by before after from between around about until time starts? starting begins?
+  doors(?:~open)? kick~?off boarding boards gate~closes check~?in eta dep departs? departure
+  arriv[a-z]+ von zwischen gegen uhrzeit beginn abfahrt einlass heure de entre vers a hora tussen
+  van vanaf tijd dalle
 `);
 const ONLY_FILLER = pattern`^[^${LETTER}\d]{0,6}(?:${FILLER}(?:[^${LETTER}\d]{1,4}|$)){0,3}$`;
 const SAME_CLAUSE = pattern`^[^.!?\d]{0,40}(?:${AT}|${words('between from tussen zwischen entre')}) $`;
