@@ -14,7 +14,9 @@ const STATE = anyOf(`
 const BRITISH = '[a-z]{1,2}\\d[a-z\\d]? ?\\d(?![ap]m)[a-z]{2}';
 const CANADIAN = '[a-z]\\d[a-z] ?\\d[a-z]\\d';
 const WITH_STATE = `${STATE},? {1,2}(?:\\d{5}(?:-\\d{4})?|(?<!(?:in|on|or) )\\d{4})`;
-const EUROPEAN = '(?:\\d{4} ?[A-Z]{2}|\\d{4,5}|\\d{3} \\d\\d|\\d{4,5}-\\d{3})';
+// Not a year, as in "June 5, 2027 Summer Fair".
+const EUROPEAN =
+  '(?!20[1-4]\\d,? [A-Z][a-z])(?:\\d{4} ?[A-Z]{2}|\\d{4,5}|\\d{3} \\d\\d|\\d{4,5}-\\d{3})';
 const INDIAN = '[1-8]\\d\\d ?\\d{3}(?![\\d-])';
 
 /** Up to three short parts, such as a district, may stand between a street and its postcode. */

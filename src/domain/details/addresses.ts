@@ -1,4 +1,5 @@
 import { restOfAddress, throughPostcode, UNIT, WORD } from './address-ends';
+import { MONTH } from './date-spelling';
 import type { Found, Span } from './detail';
 import { anyOf, LETTER, matchesOf, oneLine, pattern, withoutOverlaps, words } from './text';
 
@@ -9,12 +10,18 @@ const HOUSE_LAST = `${HOUSE}(?![${LETTER}\\d%]|[.:]\\d|,\\d\\d?\\b| (?:min|km|mi
 // "10 minutes down the road" has the shape of an address.
 const NOT_A_NAME = words(`
   a an and or to of in on at by for from with is are was your my our this that per am pm x mins?
-  minutes? hours? hrs? days? weeks? years? miles? km blocks? people more the~(?:street|road|lane)
+  minutes? hours? hrs? days? weeks? years? miles? km blocks? people tickets? more the~(?:street|road|lane)
 `);
 const NAME = `(?:(?!${NOT_A_NAME})(?:${WORD}|\\d{1,3}(?:st|nd|rd|th))\\s){1,4}`;
 const COMPASS = '(?: (?:[ns][ew]|[nsew]|north|south|east|west)(?=[,.\\n]|$| #))?';
+// The number in "May 15 Union Square" and "11 May Oxford Street" is a day.
+const ENGLISH_MONTH = words(`
+  jan(?:uary)? feb(?:ruary)? mar(?:ch)? apr(?:il)? may june? july? aug(?:ust)? sept?(?:ember)?
+  oct(?:ober)? (?:nov|dec)(?:ember)?
+`);
+const NOT_A_DAY = `(?=\\d)(?<!(?<!\\d |\\d[a-z]{2} )${ENGLISH_MONTH} |\\btop )(?!\\d\\d? ${ENGLISH_MONTH} (?!street|road|lane|ave))`;
 const englishStreet = (kinds: string) =>
-  pattern`${STARTS}(?:${UNIT},?\s)?${HOUSE},? ${NAME}${words(kinds)}${COMPASS}`;
+  pattern`${STARTS}(?:${UNIT},?\s)?${NOT_A_DAY}${HOUSE},? ${NAME}${words(kinds)}${COMPASS}`;
 
 const CLEAR_STREETS = [
   englishStreet(
@@ -27,7 +34,8 @@ const CLEAR_STREETS = [
     calle avenida avda[.]? av[.] paseo carrer passeig carretera gran~v[íi]a rua viale piazza
   `)} |c/ ?)(?:${WORD} ){0,4}?(?:${WORD},? )?(?:n[.]?[º°] ?)?${HOUSE_LAST}`,
   // An English recognizer reads ß as B, R, lB or ll.
-  pattern`${STARTS}(?:${anyOf('neuer? alter? gro(?:ß|ss)e kleine nieuwe oude van')} )?(?:[${LETTER}-]{3,30}|[${LETTER}]{3,20}er )${anyOf(`
+  pattern`${STARTS}(?:${anyOf('neuer? alter? gro(?:ß|ss)e kleine nieuwe oude van')} )?
+    (?!(?:sitz|park|steh|stell)platz)(?:[${LETTER}-]{3,30}|[${LETTER}]{3,20}er )${anyOf(`
     stra(?:ß|ss|l?[br]|ll)e str[.]? weg platz allee gasse damm ufer straat laan gracht plein kade
     singel dijk gatan v[äa]gen gade vej veien katu
   `)} ${HOUSE_LAST}`,
@@ -41,18 +49,21 @@ const UNCLEAR_STREETS = [
     cir trail plaza quay wharf walk hill cres circuit esplanade loop
   `),
   pattern`${STARTS}${HOUSE} broadway\b`,
-  pattern`${STARTS}(?:${UNIT}|(?:[a-z]-)?${HOUSE}),\s(?:[\w.]{1,20},?\s){0,6}?${words('sector~\\d+ nagar colony layout enclave vihar')}`,
+  pattern`${STARTS}(?:${UNIT}|(?:[a-z]-)?${HOUSE}),\s(?:[\w.]{1,20},?\s){0,6}?
+    ${words('sector~\\d+ nagar colony layout enclave vihar')}`,
   pattern`${STARTS}${anyOf('via corso plaza pra[çc]a camino ronda rambla')} (?:${WORD} ){0,3}${WORD},? ${HOUSE_LAST}`,
 ];
 
 /** Streets with no telling word ("Unter den Linden 77", "4 The Green") need a postcode. */
-const NUMBERED_LINE = pattern`(?<=(?:^|\n)(?:\S )?|[:,·] )(?![a-z] )(?:(?:${UNIT},? )?${HOUSE},?(?: ${WORD}){1,4}|(?:${WORD} ){1,4}${HOUSE})(?= ?[,\n])`;
-
+const NUMBERED_LINE = pattern`(?<=(?:^|\n)(?:\S )?|[:,·] )(?![a-z] )
+  (?:(?:${UNIT},? )?${HOUSE},?(?: ${WORD}){1,4}|(?:${WORD} ){1,4}${HOUSE})(?= ?[,\n])`;
+const OTHER_NUMBERED_LINE = pattern`^\d+ ${MONTH}$|(?:^| )(?:${MONTH}(?<!markt)|${anyOf(`
+  day week level step page table room seat row gate order item qty
+`)}) \d+$`;
 // Bare digits after such a line could be anything, so a town or a letter must go with them.
 const CLEAR_POSTCODE = /^[,\s]*.*(?:[a-z]\d|\d ?[a-z]|\b[a-z]{2} +\d).*$|,.*,/i;
 
 const LOWER_CASE_WORD = /(?:^|\s)(?!(?:d[aeio]|del|dell[ae]|dei|l[ao]s?)\b)[a-z]/;
-const DATE_AND_DOCTOR = /^\d+ (jan|feb|mar|apr|may|june?|july?|aug|sep|oct|nov|dec) (dr|st)$/i;
 
 /** Street addresses, with their town and postcode, as one line for a map to look up. */
 export function findAddresses(text: string): Found[] {
@@ -66,8 +77,8 @@ export function findAddresses(text: string): Found[] {
       street => isProperName(street.text) || postcodeOf(street),
     ),
   ].sort((a, b) => a.start - b.start || b.end - a.end);
-  const lines = matchesOf(text, NUMBERED_LINE).filter(line =>
-    CLEAR_POSTCODE.test(postcodeOf(line)),
+  const lines = matchesOf(text, NUMBERED_LINE).filter(
+    line => !OTHER_NUMBERED_LINE.test(line.text) && CLEAR_POSTCODE.test(postcodeOf(line)),
   );
 
   return withoutOverlaps(
@@ -85,7 +96,7 @@ export function findAddresses(text: string): Found[] {
   );
 }
 
-/** "12 Ocean Drive", but not "12 May Dr Patel" or "3 mile drive". */
+/** "12 Ocean Drive", but not "3 mile drive". */
 function isProperName(street: string): boolean {
-  return !street.includes('\n') && !LOWER_CASE_WORD.test(street) && !DATE_AND_DOCTOR.test(street);
+  return !street.includes('\n') && !LOWER_CASE_WORD.test(street);
 }

@@ -20,7 +20,7 @@ const NUMBERED = anyOf(`
 /** Things whose number counts only when it is called one: "Member ID", but not "Member 2019". */
 const NUMBERED_IF_SAID = anyOf(`
   customer consumer member membership transaction txn serial application registration parcel
-  package item shipment meeting webinar conference prescription po bill payment request job quote
+  package shipment meeting webinar conference prescription po bill payment request job quote
   notice contract licen[cs]e product loyalty flyer patient student permit pick~?up collection
   return gift~card activation recovery
 `);

@@ -16,22 +16,26 @@ const NEXT_TO_LABEL = pattern`^\.?(?: ?\([a-z ]{2,12}\))?
 // "Your code for Northwind is 4821", "Enter this code to sign in:"
 const LATER_IN_SENTENCE = pattern`^(?:[^.!?]|\.(?=\S)){1,70}?(?:${IS}:?|:)\s{1,3}`;
 // "482913 is your Northwind code"
-const BEFORE_LABEL = pattern`(?<![\w-])((?:[a-z]{1,3}-)?\d{3}[ -]\d{3}|[a-z\d-]{4,12})\s(?:${IS}|as)\s${words(`
+const BEFORE_LABEL = pattern`(?<![\w-])((?:[a-z]{1,3}-)?\d{3}[ -]\d{3}|[a-z\d-]{4,12})
+  \s(?:${IS}|as)\s${words(`
   your the dein ihr votre ton tu su je uw jouw il o din
 `)}[^.!?]{1,40}$`;
 // "Use 482913 to sign in"
-const TO_ENTER = pattern`\b((?:use|enter|quote|show)\s)(\d{4,8}|[a-z]{2,12}\d[a-z\d]{1,8})(?=\s(?:to|at|for|when|on)\s|\.(?:\s|$))`;
+const TO_ENTER = pattern`\b((?:use|enter|quote|show)\s)(\d{4,8}|[a-z]{2,12}\d[a-z\d]{1,8})
+  (?=\s(?:to|at|for|when|on)\s|\.(?:\s|$))`;
 const ALONE_ON_LINE = /(?<=^#?)(?:[A-Z\d][A-Z\d-]{3,24}|\d{3} \d{3}|\d(?: \d){3,7})(?= ?$)/m;
 
 // A date, a sum, a time or quantity, or the last digits of a hidden number.
 const NOT_A_CODE = pattern`^(?:
-  \d\d?([./])\d\d?(?:\1\d\d|\1\d{4})?|\d\d?-\d\d?-20\d\d|20\d\d-\d\d-\d\d|\d+\.\d\d|
+  \d\d?([./])\d\d?(?:\1\d\d|\1\d{4})?|\d\d?[- ]\d\d?[- ]20\d\d|20\d\d-\d\d-\d\d|\d+\.\d\d|
   \d\d?[-/]?${anyOf('jan feb mar apr may jun jul aug sep oct nov dec')}[-/]?\d*|
   [\d.-]{1,5}-?${anyOf('am pm h h\\d\\d st nd rd th x kg ml gb mb km mins? days? digits? stellig[a-z]*')}(?:-.*)?|
   (?:x{2,}|\*)-?\d{3,4}
 )$`;
 
 const YEAR_FLIGHT_OR_PHONE = /^(20\d\d|[A-Z]{1,2}\d{2,4}|(1-)?\d{3}-\d{3}-\d{4})$/;
+const BUTTON =
+  /^(APPLY|COPY|COPIED|RESEND|VERIFY|SUBMIT|CONTINUE|NEXT|DONE|CANCEL|REDEEM|HERE|NEVER)$/;
 const IS_TYPED_IN = /(?<!sort )code|pin|otp|pass|pnr|booking/i;
 
 /** Codes to copy. Those to type in somewhere come before references. */
@@ -60,7 +64,7 @@ function nextTo(text: string, label: Label): Found[] {
   if (label.says === 'thing') {
     // "Invoice 2027" names a year, and "order 1000 flyers" a quantity.
     isCode &&= isPointedAt || !/^(20\d\d|\d\d00)$/.test(value);
-  } else if (/^[A-Z][A-Z-]{3,19}$/.test(value) && !CODE_LABEL.test(value)) {
+  } else if (/^[A-Z][A-Z-]{3,19}$/.test(value) && !CODE_LABEL.test(value) && !BUTTON.test(value)) {
     // Without a digit, capitals mark a code only where the words around it aren't in capitals too.
     const standsOut =
       /[a-z]|PNR/.test(name) && !/^ [A-Z]{2}/.test(text.slice(start + value.length));
@@ -77,7 +81,7 @@ function inSentenceOf(text: string, label: Label): Found[] {
   }
 
   const { gap, value, start } = valueAfter(text, label, LATER_IN_SENTENCE);
-  const namesSomethingElse = /\n[A-Z][^\n]*:|[Pp]hone|[Tt]el\b|[Cc]all/.test(gap);
+  const namesSomethingElse = /\n[A-Z][^\n]*:|[Pp]hone|[Tt]el\b|[Cc]all|[Hh]ours/.test(gap);
   if (!looksLikeCode(value, 4) || namesSomethingElse || nextTo(text, label).length > 0) return [];
   return [code(value, start, nameOf(text, label))];
 }

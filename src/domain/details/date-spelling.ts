@@ -1,7 +1,7 @@
 import type { Locale } from './locale';
 import { anyOf, CLAIMED, everywhere, LETTER, pattern, words } from './text';
 
-const MONTH = `${anyOf(`
+export const MONTH = `${anyOf(`
   jan ene gen f[eé][bv] m[aä]a?r a[pbv]r ma[yijg] mei ju[nli] giu lug aug ago ao[uû] se[pt]
   o[cktu]t nov d[eéi][cz]
 `)}[${LETTER}]{0,7}`;

@@ -29,7 +29,8 @@ export function findPasswords(text: string): Found[] {
     if (gap === '' || NOT_A_PASSWORD.test(value)) return [];
 
     const isPointedAt = /[:=] ?$/.test(gap) || WIFI.test(upTo(text, start, 90));
-    const isPassword = NO_PLAIN_WORD.test(value) || (isPointedAt && lineEnd !== undefined);
+    const endsSentence = lineEnd !== undefined || (value !== word && gap.trim() !== '');
+    const isPassword = NO_PLAIN_WORD.test(value) || (isPointedAt && endsSentence);
     return isPassword ? [code(value, start, nameOf(text, label))] : [];
   });
 }
