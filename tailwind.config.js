@@ -1,4 +1,3 @@
-const { hairlineWidth } = require('nativewind/theme');
 const palette = require('./src/config/palette.json');
 
 const mapColors = (colors, toEntry) => Object.fromEntries(Object.entries(colors).map(toEntry));
@@ -12,7 +11,6 @@ module.exports = {
     extend: {
       colors: mapColors(palette.light, ([name]) => [name, `var(--${name})`]),
       borderRadius: { card: '20px', sheet: '24px' },
-      borderWidth: { hairline: hairlineWidth() },
       fontFamily: { title: ['Poppins_600SemiBold'] },
     },
   },

@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Label } from './label';
 
 interface RowGroupProps {
@@ -26,7 +26,7 @@ export function RowGroup({ title, action, note, children }: RowGroupProps) {
       <View className="overflow-hidden rounded-card bg-card">
         {Children.toArray(children).map((child, index) => (
           <Fragment key={isValidElement(child) ? child.key : index}>
-            {index > 0 && <View className="border-t-hairline border-line" />}
+            {index > 0 && <View className="bg-line" style={{ height: StyleSheet.hairlineWidth }} />}
             {child}
           </Fragment>
         ))}
