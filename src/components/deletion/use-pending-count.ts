@@ -1,10 +1,6 @@
-import { useStore } from 'zustand';
-import { useApp } from '@/components/app-context';
+import { usePendingList } from './use-pending-list';
 
+/** The tab's count: as many as its list shows. */
 export function usePendingCount(): number {
-  const { screenshots } = useApp();
-  return useStore(
-    screenshots,
-    state => screenshots.sorted(state).filter(shot => shot.status === 'pendingDeletion').length,
-  );
+  return usePendingList().listed.length;
 }

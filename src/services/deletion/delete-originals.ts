@@ -84,10 +84,11 @@ export function createDeleteOriginals(
       activity.setState({ progress: { done: index * BATCH_SIZE, total: listed.length } });
       if (batch.some(file => shownAsSaved.has(file))) await audit.run();
       const survivors = await deleteBatch(batch, shownAsSaved);
-      if (photos.deletion.systemConfirms) continue;
+      if (photos.deletion.systemConfirms || survivors.length < 2) continue;
 
       // Such a system gives up at the first file that it can't delete, and never tries the rest.
-      for (const file of survivors.slice(1)) {
+      report.failed -= survivors.length;
+      for (const file of survivors) {
         if (!hasStopped()) await deleteBatch([file], shownAsSaved);
       }
     }

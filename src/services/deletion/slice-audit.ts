@@ -15,15 +15,24 @@ interface AuditState {
   failure: string | null;
 }
 
-/** The tasks from this screenshot whose slice is really there, or null while that isn't known. */
+/** The tasks from one screenshot, by whether their slice file is really there. */
+export interface SavedSlices {
+  saved: readonly Task[];
+  lost: readonly Task[];
+}
+
+/** Null until the tasks have loaded and the folder has been read for each of them. */
 export function savedSlicesOf(
   source: FileIdentity,
   tasks: TasksState,
   hasFile: HasFile,
-): readonly Task[] | null {
+): SavedSlices | null {
   const sliced = tasksSlicedFrom(tasks, source);
-  if (!hasFile || sliced.some(task => !hasFile.has(task.id))) return null;
-  return sliced.filter(task => hasFile.get(task.id));
+  if (!tasks.loaded || !hasFile || sliced.some(task => !hasFile.has(task.id))) return null;
+  return {
+    saved: sliced.filter(task => hasFile.get(task.id)),
+    lost: sliced.filter(task => !hasFile.get(task.id)),
+  };
 }
 
 export type SliceAudit = ReturnType<typeof createSliceAudit>;
@@ -50,6 +59,6 @@ export function createSliceAudit({ device, tasks, removals, withSlices }: Core) 
         result.setState({ hasFile: null, failure: causeOf(error) }),
       ),
     savedFrom: (source: FileIdentity) =>
-      savedSlicesOf(source, tasks.getState(), result.getState().hasFile),
+      savedSlicesOf(source, tasks.getState(), result.getState().hasFile)?.saved ?? null,
   };
 }

@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+import { useApp } from '@/components/app-context';
+import { Label, PillButton } from '@/components/ui';
+import { BATCH_SIZE, type Progress } from '@/services/deletion/delete-originals';
+
+export function BatchProgress({ done, total }: Progress) {
+  const { deletion, device } = useApp();
+  return (
+    <View className="gap-2 rounded-card bg-card px-4 pb-4 pt-3">
+      <View className="flex-row items-center gap-3">
+        <View aria-live="polite" className="flex-1">
+          <Label variant="strong">{`Deleting: ${done} of ${total}`}</Label>
+          {device.photos.deletion.systemConfirms && (
+            <Label variant="small" tone="secondary">
+              {`Your phone asks for every ${BATCH_SIZE}.`}
+            </Label>
+          )}
+        </View>
+        <PillButton compact look="neutral" title="Stop" onPress={deletion.stop} />
+      </View>
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Deleting"
+        aria-valuemin={0}
+        aria-valuemax={total}
+        aria-valuenow={done}
+        className="h-1.5 overflow-hidden rounded-full bg-chip">
+        <View className="h-full bg-accent" style={{ width: `${(done / total) * 100}%` }} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { useApp } from '@/components/app-context';
+import { Icon, Label } from '@/components/ui';
+import type { DateFormats } from '@/domain/date-formats';
+import type { Screenshot } from '@/domain/screenshot';
+import { countOf } from '@/domain/text';
+import type { SavedSlices } from '@/services/deletion/slice-audit';
+
+export interface SavedStatusProps {
+  shot: Screenshot;
+  /** Null while they are being checked. */
+  slices: SavedSlices | null;
+}
+
+function verdictOn(slices: SavedSlices | null) {
+  if (!slices) return { icon: 'time-outline', tone: 'secondary', text: 'Checking…' } as const;
+  const { length } = slices.saved;
+  if (length === 0)
+    return { icon: 'alert-circle', tone: 'warning', text: 'Nothing saved' } as const;
+  const text = `${countOf(length, 'slice')} saved`;
+  return { icon: 'checkmark-circle', tone: 'success', text } as const;
+}
+
+function detailOf({ shot, slices }: SavedStatusProps, dates: DateFormats): string {
+  if (slices?.saved.length) return slices.saved.map(task => task.title).join(' · ');
+  return slices?.lost.length ? 'Its slice is missing' : `Taken ${dates.day(shot.createdAt)}`;
+}
+
+function whenMarked(markedAt: number, dates: DateFormats): string {
+  return Math.abs(dates.daysFromToday(markedAt)) <= 1
+    ? `${dates.relativeDay(markedAt).toLowerCase()}, ${dates.time(markedAt)}`
+    : dates.day(markedAt);
+}
+
+/** What is kept of an original, and when it was marked. */
+export function SavedStatus({ shot, slices }: SavedStatusProps) {
+  const { dates } = useApp();
+  const { icon, tone, text } = verdictOn(slices);
+  return (
+    <View className="flex-1 gap-0.5">
+      <View className="flex-row items-center gap-1">
+        <Icon name={icon} size={16} tone={tone} />
+        <Label variant="strong" tone={tone} className="shrink">
+          {text}
+        </Label>
+      </View>
+      <Label variant="small" numberOfLines={2}>
+        {detailOf({ shot, slices }, dates)}
+      </Label>
+      {shot.markedAt !== null && (
+        <Label variant="small" tone="secondary">
+          Marked {whenMarked(shot.markedAt, dates)}
+        </Label>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useStore } from 'zustand';
+import { useApp } from '@/components/app-context';
+import type { FileIdentity } from '@/domain/screenshot';
+import { type SavedSlices, savedSlicesOf } from '@/services/deletion/slice-audit';
+
+/** Gives null until the tasks and their files have been checked. */
+export type SlicesOf = (source: FileIdentity) => SavedSlices | null;
+
+/** Checks only while the screen is in front, as the folder can hold many thousands of files. */
+export function useSavedSlices(): SlicesOf {
+  const { tasks, library, deletion } = useApp();
+  const { result, run } = deletion.sliceAudit;
+  const hasFile = useStore(result, audit => audit.hasFile);
+  const [tasksState, setTasksState] = useState(tasks.getState);
+
+  useFocusEffect(
+    useCallback(() => {
+      setTasksState(tasks.getState());
+      void run();
+      return tasks.subscribe((after, before) => {
+        setTasksState(after);
+        if (before.loaded && after.byId.size > before.byId.size) void run();
+      });
+    }, [run, tasks]),
+  );
+  useFocusEffect(useCallback(() => library.subscribe(run), [library, run]));
+
+  return useCallback(source => savedSlicesOf(source, tasksState, hasFile), [hasFile, tasksState]);
+}
