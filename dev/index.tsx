@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 import { Root } from '../app/root';
 import { showDesk } from './panel/desk';
 import { acceptDroppedImages } from './panel/incoming-images';
@@ -12,6 +13,8 @@ async function showApp() {
     launchLink: query.get('link'),
     firstScreenshots: query.get('samples') === 'none' ? [] : sampleScreenshots(Date.now()),
   });
+  // On by default on a phone: tabs that aren't in front are detached, and so take no focus.
+  enableScreens();
   registerRootComponent(() => <Root device={phone.device} />);
   window.device = phone.device;
   window.phone = phone.handles;
