@@ -1,3 +1,5 @@
+// First, because NativeWind throws on the dev server when its runtime loads before its styles.
+import '@/styles/global.css';
 import { registerRootComponent } from 'expo';
 import { enableScreens } from 'react-native-screens';
 import { Root } from '../app/root';
