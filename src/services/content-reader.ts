@@ -34,7 +34,7 @@ export function createContentReader(image: OpenImage, files: Files): ContentRead
   async function analyse(piece: Piece) {
     const copy = await image.render({ rows: piece.rows, size: piece.size, quality: COPY_QUALITY });
     try {
-      if (!stopped) add(piece, lumaOf(await files.read(copy.uri)));
+      if (!stopped) add(piece, yCbCrOf(await files.read(copy.uri)));
     } finally {
       await files.discard(copy.uri);
     }
@@ -74,12 +74,9 @@ export function createContentReader(image: OpenImage, files: Files): ContentRead
   };
 }
 
-/** Left untransformed, a JPEG's first channel is its brightness. */
-function lumaOf(jpeg: Uint8Array): Uint8Array {
-  const { data } = decode(jpeg, { useTArray: true, colorTransform: false, formatAsRGBA: false });
-  const luma = new Uint8Array(data.length / 3);
-  for (let cell = 0; cell < luma.length; cell++) luma[cell] = data[cell * 3]!;
-  return luma;
+/** The analysis wants brightness and colour apart, which also spares the conversion to RGB. */
+function yCbCrOf(jpeg: Uint8Array): Uint8Array {
+  return decode(jpeg, { useTArray: true, colorTransform: false, formatAsRGBA: false }).data;
 }
 
 function letTouchesThrough(): Promise<void> {

@@ -1,4 +1,5 @@
-import { joinStrips, seamAt, seamRange, type StripText } from '@/domain/content/strips';
+import { joinLines } from '@/domain/content/join-lines';
+import { seamAt, seamRange } from '@/domain/content/strips';
 import type { Band, Size } from '@/domain/geometry';
 import type { Device } from '@/native/device';
 import type { Files } from '@/native/files';
@@ -21,14 +22,24 @@ export async function readSliceText(
   const opened = await device.images.open(uri);
   if (opened.outcome !== 'opened') throw new Error(`The slice is ${opened.outcome}.`);
   try {
-    const texts: StripText[] = [];
-    for (const rows of await planStrips(opened.image, device.files)) {
-      texts.push({ rows, lines: await recognizeRows(device, opened.image, rows) });
-    }
-    return joinStrips(texts);
+    return await readStrips(device, opened.image);
   } finally {
     await opened.image.close();
   }
+}
+
+async function readStrips(device: TextDevice, image: OpenImage): Promise<string[]> {
+  let lines: string[] = [];
+  let readTo = 0;
+  for (const strip of await planStrips(image, device.files)) {
+    const shared =
+      strip.top < readTo
+        ? await recognizeRows(device, image, { top: strip.top, bottom: readTo })
+        : [];
+    lines = joinLines(lines, shared, await recognizeRows(device, image, strip));
+    readTo = strip.bottom;
+  }
+  return lines;
 }
 
 async function planStrips(image: OpenImage, files: Files): Promise<Band[]> {
@@ -39,8 +50,8 @@ async function planStrips(image: OpenImage, files: Files): Promise<Band[]> {
   for (let range = seamRange(top, height); range; range = seamRange(top, height)) {
     await content.read(range);
     const seam = seamAt(range, content.gapWithin(range));
-    strips.push({ top, bottom: seam.end });
-    top = seam.next;
+    strips.push({ top, bottom: seam.bottom });
+    top = seam.top;
   }
   return [...strips, { top, bottom: height }];
 }

@@ -1,75 +1,140 @@
 import type { Band, Size } from '../geometry';
-import { COLUMNS, gridFor, piecesOf, type Piece } from './grid';
+import { codeBlock, findBlocks, TALLEST_BLOCK } from './blocks';
+import { gridFor, piecesOf, type Piece } from './grid';
+import { blankInk, measureRow, UPRIGHT_ROWS } from './ink';
+import { layoutOf } from './layout';
+import { likelyRows } from './opening';
+import { blankPicture, paint } from './picture';
+import { snapRow, type Edge } from './snap';
+import {
+  bestOf,
+  clip,
+  distanceTo,
+  holds,
+  lengthOf,
+  middleOf,
+  overlap,
+  runAround,
+  runsIn,
+  widen,
+  type Span,
+} from './span';
 
-export type Edge = 'top' | 'bottom';
+/** A tap this close to a block was meant for it. */
+const NEAR_MISS = 0.06;
+/** Any thinner, and a gap may be the one between an accent and its letter. */
+const THINNEST_SEAM = 2;
+const AMPLE_SEAM = 0.04;
 
 /** What is known of an image's content, from the pieces added so far. Rows are source rows. */
 export interface ContentMap {
   /** The pieces that answers about these rows rest on, the nearest first. */
   piecesFor(rows: Band): Piece[];
-  /** Takes a piece's brightness, a byte a cell. Pieces may come in any order. */
-  add(piece: Piece, luma: Uint8Array): void;
+  /** Takes a piece as JPEG holds it, three bytes a cell. Pieces may come in any order. */
+  add(piece: Piece, yCbCr: Uint8Array): void;
   /** The nearest gap for an edge let go on text; otherwise `row` itself. */
   snap(row: number, edge: Edge): number;
   /** The bubble, card, list row, paragraph or code at or near the row, with a margin. */
   blockAt(row: number): Band | null;
   /** The block in `view` that is most likely wanted, clear of the bands already `taken`. */
   likelyBlock(view: Band, taken: readonly Band[]): Band | null;
-  /** A row among these that surely cuts no text. */
+  /** A row among these that surely cuts no text: in a wide gap, and as low as can be. */
   gapWithin(rows: Band): number | null;
 }
 
-const REACH = 0.05;
-const PARAGRAPH_GAP = 0.03;
-const INK_CONTRAST = 12;
-
 export function createContentMap(source: Size): ContentMap {
   const grid = gridFor(source);
+  const { step, unit } = grid;
   const pieces = piecesOf(grid);
-  const inked = new Uint8Array(grid.rows);
-  const isInked = (row: number) => inked[Math.floor(row / grid.step)] === 1;
-  const reach = Math.floor(source.width * REACH);
+  const picture = blankPicture(grid);
+  const ink = blankInk(grid.rows);
+  const everything = { start: 0, end: grid.rows };
+  const added = new Uint8Array(grid.rows);
+  const measured = new Uint8Array(grid.rows);
 
-  function nearest(row: number, limit: number, wanted: (row: number) => boolean) {
-    for (let distance = 0; distance <= limit; distance++) {
-      const found = [row - distance, row + distance].find(
-        near => near >= 0 && near <= source.height && wanted(near),
-      );
-      if (found !== undefined) return found;
-    }
-    return null;
-  }
-  const isClear = (row: number) => !isInked(row - 1) && !isInked(row + 1);
+  const isMeasured = (row: number) => measured[row] === 1;
+  const withContext = (span: Span) => clip(widen(span, TALLEST_BLOCK * unit), everything);
+  const rowsOver = ({ top, bottom }: Band) => ({
+    start: Math.floor(top / step),
+    end: Math.ceil(bottom / step),
+  });
+  const rowsInside = ({ top, bottom }: Band) => ({
+    start: Math.ceil(top / step),
+    end: Math.floor(bottom / step),
+  });
+  const bandOf = ({ start, end }: Span) => ({ top: start * step, bottom: end * step });
 
-  function blockAt(row: number): Band | null {
-    const seed = nearest(Math.round(row), reach, isInked);
-    if (seed === null) return null;
-    const gap = Math.round(source.width * PARAGRAPH_GAP);
-    let [top, bottom] = [seed, seed];
-    for (let y = seed; y > top - gap; y--) if (isInked(y)) top = y;
-    for (let y = seed; y < bottom + gap; y++) if (isInked(y)) bottom = y;
-    const margin = Math.ceil(gap / 2);
-    return { top: Math.max(0, top - margin), bottom: Math.min(source.height, bottom + margin) };
+  /** The measured rows around a source row that bear on it. */
+  function windowAt(row: number): Span | null {
+    const at = Math.min(Math.floor(row / step), grid.rows - 1);
+    return isMeasured(at)
+      ? runAround(at, withContext({ start: at, end: at + 1 }), isMeasured)
+      : null;
   }
 
   return {
-    piecesFor: ({ top, bottom }) =>
-      pieces.filter(({ rows }) => rows.bottom > top - reach && rows.top < bottom + reach),
-    add(piece, luma) {
-      for (let cell = 0; cell < luma.length; cell++) {
-        if (cell % COLUMNS < 3 || cell % COLUMNS > COLUMNS - 4) continue;
-        const ridge = (luma[cell]! - luma[cell - 1]!) * (luma[cell]! - luma[cell + 1]!);
-        if (ridge > INK_CONTRAST ** 2) inked[piece.start + Math.floor(cell / COLUMNS)] = 1;
+    piecesFor(rows) {
+      const wanted = rowsOver(rows);
+      const needed = widen(withContext(wanted), UPRIGHT_ROWS + 1);
+      const distanceOf = (piece: Piece) => distanceTo(piece, middleOf(wanted));
+      return pieces
+        .filter(piece => overlap(piece, needed))
+        .sort((a, b) => distanceOf(a) - distanceOf(b));
+    },
+
+    add(piece, yCbCr) {
+      paint(picture, piece.start, yCbCr);
+      added.fill(1, piece.start, piece.end);
+      // A row waits for all the rows that its measure reads, so seams leave no trace.
+      const present = runAround(
+        piece.start,
+        clip(widen(piece, 2 * UPRIGHT_ROWS), everything),
+        row => added[row] === 1,
+      );
+      const start = present.start === 0 ? 0 : present.start + UPRIGHT_ROWS;
+      const end = present.end === grid.rows ? grid.rows : present.end - UPRIGHT_ROWS;
+      for (let row = start; row < end; row++) {
+        measureRow(picture, row, ink);
+        measured[row] = 1;
       }
     },
-    snap: row => nearest(row, reach, isClear) ?? row,
-    blockAt,
-    likelyBlock(view, taken) {
-      const block = blockAt((view.top + view.bottom) / 2);
-      if (!block || block.top < view.top || block.bottom > view.bottom) return null;
-      return taken.some(band => band.top < block.bottom && band.bottom > block.top) ? null : block;
+
+    snap(row, edge) {
+      const known = windowAt(row);
+      // The image's own ends cut nothing.
+      if (!known || row <= 0 || row >= source.height) return row;
+      return snapRow(picture, ink, known, row, edge);
     },
-    gapWithin: ({ top, bottom }) =>
-      nearest(Math.round((top + bottom) / 2), (bottom - top) / 2, isClear),
+
+    blockAt(row) {
+      const window = windowAt(row);
+      if (!window) return null;
+      const at = row / step;
+      const layout = layoutOf(picture, ink, window);
+      const code = layout.codes.find(rows => holds(rows, at));
+      const block = code
+        ? codeBlock(layout, code)
+        : bestOf(findBlocks(layout, TALLEST_BLOCK * unit), rows => -distanceTo(rows, at));
+      return block && distanceTo(block, at) <= NEAR_MISS * unit ? bandOf(block.outer) : null;
+    },
+
+    likelyBlock(view, taken) {
+      const inView = rowsInside(view);
+      const window = bestOf(runsIn(withContext(inView), isMeasured), run =>
+        lengthOf(clip(run, inView)),
+      );
+      const rows =
+        window && likelyRows(layoutOf(picture, ink, window), inView, taken.map(rowsOver));
+      return rows ? bandOf(rows) : null;
+    },
+
+    gapWithin(rows) {
+      const gaps = runsIn(
+        rowsInside(rows),
+        row => isMeasured(row) && ink.boldest[row] === 0,
+      ).filter(gap => lengthOf(gap) >= THINNEST_SEAM);
+      const gap = bestOf(gaps.reverse(), run => Math.min(lengthOf(run), AMPLE_SEAM * unit));
+      return gap ? Math.round(middleOf(gap) * step) : null;
+    },
   };
 }

@@ -1,4 +1,5 @@
 import type { Band, Size } from '../geometry';
+import type { Span } from './span';
 
 /** Decoding is most of the cost, and this many cells a row still show words as texture. */
 export const COLUMNS = 96;
@@ -18,12 +19,6 @@ export interface Grid {
   rows: number;
   /** A phone screen's width in grid rows. Sizes of type and spacing are shares of it. */
   unit: number;
-}
-
-/** Grid rows: `start` is included, `end` is not. */
-export interface Span {
-  start: number;
-  end: number;
 }
 
 /** Part of the narrow copy: the source's `rows`, scaled to `size`. */

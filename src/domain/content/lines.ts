@@ -1,0 +1,58 @@
+import type { Ink } from './ink';
+import { bestOf, hullOf, lengthOf, runsIn, type Span } from './span';
+
+const FAINTEST_TEXT = 12;
+/** A plain page is blank between its lines. A wallpaper leaves faint strokes on this share. */
+const PATTERNED_SHARE = 0.4;
+/** Text is drawn to stand out, so bolder strokes than this are content whatever lies behind. */
+const BOLDEST_WALLPAPER = 32;
+const SHORTEST_LINE = 0.008;
+
+/** Lines this close always belong together, and lines this far apart never do. */
+const TIGHT_GAP = 0.026;
+const WIDE_GAP = 0.058;
+/** In between, a gap parts two blocks if it is this much wider than the one next to it. */
+const PARTING_RATIO = 1.5;
+
+/** Unbroken rows of content: lines of text, but also icons and photos. */
+export function findLines(ink: Ink, unit: number, window: Span): Span[] {
+  const faintest = hasWallpaper(ink, window) ? BOLDEST_WALLPAPER : FAINTEST_TEXT;
+  return runsIn(window, row => ink.boldest[row]! >= faintest).filter(
+    line => lengthOf(line) >= SHORTEST_LINE * unit,
+  );
+}
+
+function hasWallpaper(ink: Ink, { start, end }: Span): boolean {
+  const between = ink.boldest.subarray(start, end).filter(stroke => stroke < BOLDEST_WALLPAPER);
+  return between.filter(stroke => stroke > 0).length > between.length * PATTERNED_SHARE;
+}
+
+/** Groups lines by their spacing, as a reader does, into paragraphs of at most `tallest` rows. */
+export function paragraphsOf(lines: readonly Span[], unit: number, tallest: number): Span[] {
+  const groups: Span[][] = [];
+  lines.forEach((line, index) => {
+    const gap = gapAbove(lines, index);
+    const beside = Math.min(gapAbove(lines, index - 1), gapAbove(lines, index + 1));
+    if (gap > WIDE_GAP * unit || (gap > TIGHT_GAP * unit && gap > beside * PARTING_RATIO + 1)) {
+      groups.push([]);
+    }
+    groups.at(-1)?.push(line);
+  });
+  return groups.flatMap(group => splitToFit(group, tallest));
+}
+
+function gapAbove(lines: readonly Span[], index: number): number {
+  return (lines[index]?.start ?? Infinity) - (lines[index - 1]?.end ?? -Infinity);
+}
+
+/** Parts at the widest gap and, among equals, at the one nearest the middle. */
+function splitToFit(lines: readonly Span[], tallest: number): Span[] {
+  const whole = hullOf(lines);
+  if (lengthOf(whole) <= tallest) return [whole];
+  const cut = bestOf(
+    [...lines.keys()].slice(1),
+    index => gapAbove(lines, index) - Math.abs(index / lines.length - 0.5),
+  );
+  if (cut === undefined) return [whole];
+  return [lines.slice(0, cut), lines.slice(cut)].flatMap(part => splitToFit(part, tallest));
+}
