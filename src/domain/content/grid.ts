@@ -2,7 +2,7 @@ import type { Band, Size } from '../geometry';
 import type { Span } from './span';
 
 /** Decoding is most of the cost, and this many cells a row still show words as texture. */
-export const COLUMNS = 96;
+export const COLUMNS = 80;
 /** About a point and a third a row, which resolves the gap between tightly set lines. */
 const ROWS_PER_SCREEN_WIDTH = 300;
 /** A whole number of JPEG blocks, and short enough to decode between two frames or so. */

@@ -1,0 +1,71 @@
+import { createChat, openScreenshot } from '../../test/synthetic-screenshot';
+import { createFakeFiles } from '../../test/fakes/files';
+import { createContentReader } from './content-reader';
+
+const chat = createChat({ height: 9000 });
+const start = { top: 0, bottom: 1000 };
+const end = { top: 8000, bottom: 9000 };
+const onTextNear = row => chat.lines.find(line => line.top > row).top + 10;
+
+function setUp() {
+  const files = createFakeFiles();
+  const image = openScreenshot(chat, (jpeg, rows) => files.addTemporary(`${rows.top}.jpg`, jpeg));
+  const render = jest.spyOn(image, 'render');
+  const reader = createContentReader(image, files);
+  return {
+    files,
+    render,
+    reader,
+    rendered: () => render.mock.calls.map(([{ rows }]) => rows.top),
+    snapsNear: row => reader.snap(onTextNear(row), 'top') !== onTextNear(row),
+  };
+}
+
+test('reading makes those rows snap, and leaves far ones and no files', async () => {
+  const { reader, files, snapsNear } = setUp();
+  expect(snapsNear(500)).toBe(false);
+  await reader.read(start);
+  expect([snapsNear(500), snapsNear(8500)]).toEqual([true, false]);
+  expect(files.temporary.size).toBe(0);
+});
+
+test('reading more changes no answer about the rows already asked for', async () => {
+  const { reader } = setUp();
+  const view = { top: 4000, bottom: 5200 };
+  const answers = () => [
+    reader.blockAt(view.top),
+    reader.blockAt(view.bottom),
+    reader.likelyBlock(view, []),
+  ];
+  await reader.read(view);
+  const before = answers();
+  await reader.read(chat.all);
+  expect(before).not.toContain(null);
+  expect(answers()).toEqual(before);
+});
+
+test('the latest request goes first, and each piece is read once', async () => {
+  const { reader, rendered } = setUp();
+  await Promise.all([reader.read(start), reader.read(start), reader.read(end)]);
+  await reader.read(end);
+  expect(rendered()[1]).toBeGreaterThan(end.top);
+  expect(new Set(rendered()).size).toBe(rendered().length);
+});
+
+test('a piece that fails to render or decode costs only its own rows', async () => {
+  const { reader, files, render, snapsNear } = setUp();
+  render.mockRejectedValueOnce(new Error('Out of memory'));
+  jest.spyOn(files, 'read').mockResolvedValueOnce(new Uint8Array(3));
+  await reader.read(start);
+  expect([snapsNear(500), snapsNear(1500)]).toEqual([false, true]);
+  expect(files.temporary.size).toBe(0);
+});
+
+test('stopping settles every read, starts no more work and leaves no files', async () => {
+  const { reader, files, rendered } = setUp();
+  const reads = [reader.read(start), reader.read(end)];
+  reader.stop();
+  await Promise.all([...reads, reader.read(chat.all)]);
+  expect(rendered()).toHaveLength(1);
+  expect(files.temporary.size).toBe(0);
+});
