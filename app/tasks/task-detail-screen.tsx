@@ -60,10 +60,7 @@ function TaskPage({ task, justSaved }: { task: Task; justSaved?: boolean }) {
   );
 
   return (
-    <PushedPage
-      title={status === 'open' ? 'Task' : 'Finished task'}
-      actions={actions}
-      footer={footer}>
+    <PushedPage title={status === 'open' ? 'Task' : 'Done'} actions={actions} footer={footer}>
       <KeyboardAwareScrollView
         bottomOffset={CARET_CLEARANCE}
         contentContainerStyle={CONTENT}

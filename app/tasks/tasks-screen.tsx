@@ -8,7 +8,7 @@ import { useMinute } from '@/components/tasks/use-minute';
 import { useTaskLists } from '@/components/tasks/use-task-lists';
 import { Chips, IconButton, LoadingState } from '@/components/ui';
 import type { Task } from '@/domain/task';
-import { tallyOf } from '@/domain/task-tally';
+import { tallyOf } from '@/domain/task-due';
 
 const FILTERS = [
   { value: 'open', title: 'Open' },

@@ -1,9 +1,10 @@
+import dayjs from 'dayjs';
 import type { DateFormats } from './date-formats';
-import { hasTimeOfDay, type LocalTime, toDate } from './local-time';
+import { hasTimeOfDay, type LocalTime, toDate, toLocalTime } from './local-time';
 import type { Task } from './task';
 
 /** Up to here a weekday's name can mean only one day. */
-export const DAYS_THAT_ARE_SOON = 6;
+const DAYS_THAT_ARE_SOON = 6;
 
 export type Urgency = 'overdue' | 'soon' | 'calm';
 
@@ -34,5 +35,18 @@ export function briefDue(
 /** "Wed 12 May, 14:30". Never "Tomorrow", which in the slice's own text may mean another day. */
 export function spelledOut(time: LocalTime, dates: DateFormats): string {
   const day = dates.weekdayAndDay(toDate(time));
-  return hasTimeOfDay(time) ? `${day}, ${dates.time(toDate(time))}` : day;
+  const unbrokenClock = dates.time(toDate(time)).replace(/ /g, '\u00a0');
+  return hasTimeOfDay(time) ? `${day}, ${unbrokenClock}` : day;
+}
+
+/** "3 open · 1 overdue · 1 due this week", where the week starts today. */
+export function tallyOf(open: readonly Task[], now: LocalTime): string {
+  const nextWeek = dayjs(now).add(DAYS_THAT_ARE_SOON + 1, 'day');
+  const end = toLocalTime(nextWeek.toDate(), false);
+  const pressing = open.filter(task => task.dueAt !== null && task.dueAt < end);
+  const overdue = pressing.filter(task => isOverdue(task, now)).length;
+  const soon = pressing.length - overdue;
+  return [`${open.length} open`, overdue && `${overdue} overdue`, soon && `${soon} due this week`]
+    .filter(Boolean)
+    .join(' · ');
 }

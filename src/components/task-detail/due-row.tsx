@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useApp } from '@/components/app-context';
 import { useMinute } from '@/components/tasks/use-minute';
-import { Icon, Label, PillButton, Row, useOverlays } from '@/components/ui';
+import { Disclosure, PillButton, Row, useOverlays } from '@/components/ui';
 import type { LocalTime } from '@/domain/local-time';
 import type { Task } from '@/domain/task';
 import { isOverdue, spelledOut } from '@/domain/task-due';
@@ -58,12 +58,7 @@ export const DueRow = memo(function DueRow({ id, dueAt, status, suggestedDue }: 
           destructive={isLate}
           accessibilityHint="Chooses a due date"
           onPress={pick}>
-          {!shortcut && (
-            <>
-              <Label tone="secondary">None</Label>
-              <Icon name="chevron-forward" size={18} tone="secondary" />
-            </>
-          )}
+          {!shortcut && <Disclosure value="None" />}
         </Row>
       </View>
       {!!shortcut && <View className="shrink py-1 pr-4">{shortcut}</View>}

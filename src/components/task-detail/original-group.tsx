@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useOriginalOf } from '@/components/deletion/use-original-of';
-import { Icon, Row, RowGroup } from '@/components/ui';
+import { Disclosure, Row, RowGroup } from '@/components/ui';
 import type { Task } from '@/domain/task';
 
 /** Shown while the original exists. The Slicer takes this screen's place, so none pile up. */
@@ -20,7 +20,7 @@ export const OriginalGroup = memo(function OriginalGroup(
         onPress={() =>
           navigation.dispatch(StackActions.replace('Slicer', { assetId: shot.assetId }))
         }>
-        <Icon name="chevron-forward" size={18} tone="secondary" />
+        <Disclosure />
       </Row>
     </RowGroup>
   );

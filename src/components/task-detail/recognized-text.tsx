@@ -1,7 +1,15 @@
 import { memo, useState } from 'react';
-import { Text } from 'react-native';
+import { Platform, Text, TextInput } from 'react-native';
 import { useApp } from '@/components/app-context';
-import { Label, PillButton, Row, RowGroup, Spinner, TextButton } from '@/components/ui';
+import {
+  Label,
+  PillButton,
+  Row,
+  RowGroup,
+  Spinner,
+  TextButton,
+  useOverlays,
+} from '@/components/ui';
 import { splitLinks } from '@/domain/details';
 import type { Task } from '@/domain/task';
 import { useHandOff } from './use-hand-off';
@@ -28,6 +36,28 @@ function LinkedText({ text, lines }: { text: string; lines?: number }) {
         ),
       )}
     </Label>
+  );
+}
+
+/** On iOS a selectable text can only be copied whole, while a read-only field lets a part be chosen. */
+function SelectTextRow({ text }: { text: string }) {
+  const { sheet } = useOverlays();
+  const field = (
+    <TextInput
+      aria-label="Recognized text"
+      className="rounded-card bg-card p-4 text-[16px] leading-[22px] text-ink"
+      multiline
+      readOnly
+      scrollEnabled={false}
+      value={text}
+    />
+  );
+  return (
+    <Row
+      icon="text-outline"
+      title="Select text"
+      onPress={() => sheet('Select text', () => field)}
+    />
   );
 }
 
@@ -80,6 +110,7 @@ export const RecognizedText = memo(function RecognizedText({
           No text found
         </Label>
       )}
+      {!!text && Platform.OS === 'ios' && <SelectTextRow text={text} />}
       {hasSlice && <RecognitionRow {...task} />}
     </RowGroup>
   );

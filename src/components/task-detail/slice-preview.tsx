@@ -30,7 +30,7 @@ export const SlicePreview = memo(function SlicePreview(props: SlicePreviewProps)
           {/* A thin slice still leaves room for two fingers, and clears the round corners. */}
           <View
             collapsable={false}
-            className="min-h-16 justify-center overflow-hidden"
+            className="min-h-12 justify-center overflow-hidden"
             onLayout={zoom.measure}>
             <Animated.View style={[{ width: '100%', aspectRatio }, zoom.style]}>
               <Image

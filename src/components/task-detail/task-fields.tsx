@@ -5,7 +5,6 @@ import { useApp } from '@/components/app-context';
 import { Label } from '@/components/ui';
 import { NOTE_LIMIT, type Task, TITLE_LIMIT } from '@/domain/task';
 import { limitEdit } from '@/domain/text-edit';
-import { usePalette } from '@/styles/theme';
 
 const SHOWS_COUNT_FROM = 0.9;
 
@@ -27,7 +26,6 @@ const LOOKS = {
 
 function Field({ control, name, limit, stored, onEdit, ...input }: FieldProps) {
   const { value, onChange, onBlur } = useController({ control, name }).field;
-  const palette = usePalette();
   const [isEditing, setIsEditing] = useState(false);
 
   useEffect(() => {
@@ -44,8 +42,7 @@ function Field({ control, name, limit, stored, onEdit, ...input }: FieldProps) {
     <View>
       <TextInput
         {...input}
-        className={`min-h-11 px-0 text-ink ${LOOKS[name]}`}
-        placeholderTextColor={palette.secondary}
+        className={`min-h-11 px-0 text-ink placeholder:text-secondary ${LOOKS[name]}`}
         maxFontSizeMultiplier={2}
         multiline
         scrollEnabled={false}

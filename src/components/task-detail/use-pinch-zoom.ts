@@ -21,7 +21,8 @@ export function usePinchZoom() {
       view.set({ scale, x: clamp(x, -slackX, slackX), y: clamp(y, -slackY, slackY) });
     };
     const pinch = Gesture.Pinch()
-      .onChange(({ scaleChange, focalX, focalY }) => {
+      .onChange(({ scaleChange, focalX, focalY, numberOfPointers }) => {
+        if (numberOfPointers < 2) return;
         const { scale, x, y } = view.get();
         const next = clamp(scale * scaleChange, 1, MAX_SCALE);
         const atX = focalX - frame.get().width / 2;

@@ -26,6 +26,7 @@ export const TaskCard = memo(function TaskCard(props: TaskCardProps) {
   const { task, summaryLine, due, urgency, run } = props;
   const lines = useWindowDimensions().fontScale > LARGE_TEXT ? 2 : 1;
   const spokenDue = due && `${urgency === 'overdue' ? 'overdue since' : 'due'} ${due}`;
+  const pictureShape = { aspectRatio: thumbnailAspectRatio(task) };
   const commands = commandsFor(task);
 
   const isSwiping = useRef(false);
@@ -53,7 +54,7 @@ export const TaskCard = memo(function TaskCard(props: TaskCardProps) {
           onLongPress={() => runUnlessSwiping('menu', task)}>
           <View
             className="w-full overflow-hidden rounded-xl border border-line bg-chip"
-            style={{ aspectRatio: thumbnailAspectRatio(task) }}>
+            style={pictureShape}>
             <TaskThumbnail thumbUri={task.thumbUri} sliceUri={task.sliceUri} />
           </View>
           <View className="min-h-14 flex-row items-center gap-2 px-9 py-1.5">
@@ -74,11 +75,12 @@ export const TaskCard = memo(function TaskCard(props: TaskCardProps) {
           </View>
         </Touchable>
         {/* Laid over the card, as a screen reader can't reach a button inside another. */}
-        <View className="absolute bottom-0 left-0">
-          <DoneButton task={task} run={runUnlessSwiping} />
-        </View>
-        <View className="absolute bottom-0 right-0">
-          <ReorderGrip label={`Move or delete: ${task.title}`} onTap={() => run('menu', task)} />
+        <View pointerEvents="box-none" className="absolute inset-0">
+          <View pointerEvents="none" className="mx-2 mt-2" style={pictureShape} />
+          <View pointerEvents="box-none" className="flex-1 flex-row items-center justify-between">
+            <DoneButton task={task} run={runUnlessSwiping} />
+            <ReorderGrip label={`Move or delete: ${task.title}`} onTap={() => run('menu', task)} />
+          </View>
         </View>
       </View>
     </SwipeActions>

@@ -5,7 +5,6 @@ import { BackHandler, Keyboard, TextInput, View } from 'react-native';
 import { EmptyMessage, Icon, Label, TextButton } from '@/components/ui';
 import type { Task } from '@/domain/task';
 import { matchedLine, searchTasks, searchWords } from '@/domain/task-search';
-import { usePalette } from '@/styles/theme';
 import { SearchResult } from './search-result';
 import { useTaskCommands } from './use-task-commands';
 
@@ -20,7 +19,6 @@ interface TaskSearchProps {
 
 /** Searches both lists at once, and puts the open tasks first. */
 export function TaskSearch({ open, done, onClose }: TaskSearchProps) {
-  const palette = usePalette();
   const run = useTaskCommands();
   const list = useRef<FlashListRef<Task>>(null);
   const [query, setQuery] = useState('');
@@ -55,8 +53,7 @@ export function TaskSearch({ open, done, onClose }: TaskSearchProps) {
             role="searchbox"
             aria-label="Search tasks"
             placeholder="Title, note or text"
-            placeholderTextColor={palette.secondary}
-            className="min-h-11 rounded-full border border-line bg-card py-2 pl-10 pr-4 text-[16px] text-ink"
+            className="min-h-11 rounded-full border border-line bg-card py-2 pl-10 pr-4 text-[16px] text-ink placeholder:text-secondary"
             maxFontSizeMultiplier={1.5}
             value={query}
             onChangeText={search}
