@@ -6,8 +6,11 @@ import { useApp } from '@/components/app-context';
 import { CandidateGrid } from '@/components/candidates/candidate-grid';
 import type { Choice } from '@/components/candidates/choices';
 import { FILTERS, useFilterSummary } from '@/components/candidates/filters';
-import { ImportBanner } from '@/components/candidates/import-banner';
-import { SelectionChoices, SelectionCount } from '@/components/candidates/selection-bars';
+import {
+  SelectButton,
+  SelectionChoices,
+  SelectionCount,
+} from '@/components/candidates/selection-controls';
 import { useCandidateActions } from '@/components/candidates/use-candidate-actions';
 import { useCandidates } from '@/components/candidates/use-candidates';
 import { useMidnightScan } from '@/components/candidates/use-day-name';
@@ -24,11 +27,13 @@ export function CandidatesScreen() {
   const shots = useCandidates(filter);
   const summary = useFilterSummary(filter, shots.length);
   const { ids: selectedIds, select, toggle, end: endSelecting } = useSelection();
-  const actions = useCandidateActions(toggle);
+  const actions = useCandidateActions({ select, toggle });
 
   useVisit();
   useMidnightScan();
   useEffect(() => (filter === 'sliced' ? importer.watchSliced() : undefined), [filter, importer]);
+
+  // Nothing is left to select.
   if (selectedIds && shots.length === 0) endSelecting();
 
   if (!hasAccess) {
@@ -49,17 +54,12 @@ export function CandidatesScreen() {
     endSelecting();
   }
 
-  const headerButtons = (
+  const headerButtons = selected ? (
+    <PillButton compact look="neutral" title="Cancel" onPress={endSelecting} />
+  ) : (
     <>
-      {shots.length > 0 && (
-        <PillButton
-          compact
-          look="neutral"
-          title={selected ? 'Cancel' : 'Select'}
-          onPress={selected ? endSelecting : () => select([])}
-        />
-      )}
-      {!selected && <IconButton icon="add" label="Add image" onPress={actions.addImage} />}
+      {shots.length > 0 && <SelectButton onPress={() => select([])} />}
+      <IconButton icon="add" label="Add image" onPress={actions.addImage} />
     </>
   );
   const footer = selected && (
@@ -68,12 +68,12 @@ export function CandidatesScreen() {
 
   return (
     <TabPage title="Candidates" subtitle={summary} actions={headerButtons} footer={footer}>
-      <ImportBanner />
       <View className="px-4">
         {selected ? (
           <SelectionCount
-            count={selected.length}
+            selected={selected}
             total={shots.length}
+            onPreview={actions.openMenu}
             onToggleAll={() => toggle(shots.map(shot => shot.assetId))}
           />
         ) : (

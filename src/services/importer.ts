@@ -11,6 +11,8 @@ import { createCandidateLists, isSliced } from './import/candidate-lists';
 import { importWindow } from './import/import-window';
 import { settleUnlisted } from './import/settle-unlisted';
 
+const idOf = (shot: Screenshot) => shot.assetId;
+
 /** Keeps the stored screenshots in step with the photo library, and never changes a decision. */
 export function createImporter(core: Core) {
   const { device, library, screenshots, settings, tasks, lifetime } = core;
@@ -45,7 +47,7 @@ export function createImporter(core: Core) {
     const now = device.now();
     const { access } = library.getState();
     scans.setState(scanClock(now));
-    if (!isGranted(access) || lifetime.hasEnded()) return;
+    if (!isGranted(access) || lifetime.hasEnded()) return scans.setState({ failure: null });
     try {
       const since = windowStart(now, settings.getState().importDays);
       const listedIds = await importWindow(core, scans, since);
@@ -66,6 +68,11 @@ export function createImporter(core: Core) {
     return nextScan;
   }
 
+  function onTasksLoaded(): void {
+    dropSpentRecords();
+    if (isWatchingSliced) void scan();
+  }
+
   return {
     scans,
     lists: createCandidateLists(core, scans),
@@ -82,11 +89,9 @@ export function createImporter(core: Core) {
         settings.subscribe((next, last) => next.importDays !== last.importDays && scan()),
       );
       lifetime.onEnd(
-        tasks.subscribe((next, last) => next.loaded !== last.loaded && dropSpentRecords()),
+        tasks.subscribe((next, last) => next.loaded !== last.loaded && onTasksLoaded()),
       );
       void scan();
     },
   };
 }
-
-const idOf = (shot: Screenshot) => shot.assetId;

@@ -9,6 +9,7 @@ import type { Screenshot } from '@/domain/screenshot';
 import { GUTTER, usePalette } from '@/styles/theme';
 import { CandidateTile, TILE_GAP } from './candidate-tile';
 import { DayHeading } from './day-heading';
+import { ImportBanner } from './import-banner';
 import { NoCandidates } from './no-candidates';
 import type { CandidateActions } from './use-candidate-actions';
 
@@ -16,6 +17,8 @@ const MIN_COLUMNS = 3;
 const WIDEST_COLUMN = 160;
 const SIDE_PADDING = GUTTER - TILE_GAP / 2;
 const CONTENT_STYLE = { paddingHorizontal: SIDE_PADDING, paddingBottom: GUTTER };
+/** The banner scrolls away with the grid, as with large text it would leave the grid no room. */
+const BANNER_STYLE = { marginHorizontal: -SIDE_PADDING };
 /** Holding the first row in place would push a new day's screenshots out of view above it. */
 const NO_ANCHORING = { disabled: true };
 
@@ -85,6 +88,7 @@ export const CandidateGrid = memo(function CandidateGrid(props: CandidateGridPro
   if (shots.length === 0) {
     return (
       <ScrollView contentContainerClassName="grow" refreshControl={refreshControl}>
+        <ImportBanner />
         <NoCandidates filter={filter} />
       </ScrollView>
     );
@@ -99,6 +103,8 @@ export const CandidateGrid = memo(function CandidateGrid(props: CandidateGridPro
       numColumns={columns}
       overrideItemLayout={spanDays}
       maintainVisibleContentPosition={NO_ANCHORING}
+      ListHeaderComponent={ImportBanner}
+      ListHeaderComponentStyle={BANNER_STYLE}
       contentContainerStyle={CONTENT_STYLE}
       refreshControl={refreshControl}
     />

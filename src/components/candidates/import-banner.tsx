@@ -1,26 +1,29 @@
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { LimitedAccessBanner } from '@/components/access/limited-access-banner';
 import { useApp } from '@/components/app-context';
 import { Banner } from '@/components/ui';
 
-/** Says why screenshots may be missing from the grid. One at a time, to leave the grid its room. */
+/** Says why screenshots may be missing from the grid. */
 export function ImportBanner() {
   const { importer, library, photoAccess } = useApp();
   const failure = useStore(importer.scans, scans => scans.failure);
   const isLimited = useStore(library, state => state.access === 'limited');
+  if (failure === null && !isLimited) return null;
 
-  if (failure) {
-    return (
-      <Banner
-        tone="danger"
-        message={`Couldn't check for new screenshots. ${failure}`}
-        // Reads the access again before it scans, as losing it is one way to fail.
-        actions={[{ title: 'Retry', onPress: photoAccess.refresh }]}
-      />
-    );
-  }
-  if (!isLimited) return null;
   return (
-    <LimitedAccessBanner message="Tearoff sees only the photos you chose, so new screenshots won't appear." />
+    <View className="-mb-2 pt-2">
+      {failure !== null && (
+        <Banner
+          tone="danger"
+          message={`Couldn't check for new screenshots. ${failure}`}
+          // Reads the access again before it scans, as losing it is one way to fail.
+          actions={[{ title: 'Retry', onPress: photoAccess.refresh }]}
+        />
+      )}
+      {isLimited && (
+        <LimitedAccessBanner message="Tearoff sees only the photos you chose, so new screenshots won't appear." />
+      )}
+    </View>
   );
 }

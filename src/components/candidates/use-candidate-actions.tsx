@@ -36,7 +36,7 @@ function MenuPreview({ shot }: { shot: Screenshot }) {
 export type CandidateActions = ReturnType<typeof useCandidateActions>;
 
 /** What the user can do in Candidates. The object is stable, so it makes no tile render again. */
-export function useCandidateActions(toggle: Selection['toggle']) {
+export function useCandidateActions({ select, toggle }: Pick<Selection, 'select' | 'toggle'>) {
   const { device, dates, decide, settings, tasks } = useApp();
   const navigation = useNavigation();
   const { choose } = useOverlays();
@@ -69,7 +69,7 @@ export function useCandidateActions(toggle: Selection['toggle']) {
         ],
       });
       if (answer === 'slice') slice(shot);
-      else if (answer === 'select') toggle([shot.assetId]);
+      else if (answer === 'select') select([shot.assetId]);
       else if (answer) apply([shot], answer);
     }
 
@@ -83,5 +83,5 @@ export function useCandidateActions(toggle: Selection['toggle']) {
     }
 
     return { slice, toggle, apply, openMenu, addImage };
-  }, [choose, dates, decide, device, navigation, settings, tasks, toggle]);
+  }, [choose, dates, decide, device, navigation, select, settings, tasks, toggle]);
 }

@@ -1,5 +1,10 @@
 import { recordFor } from '@/domain/import-rules';
-import { type LibraryAsset, type Screenshot, screenshotSchema } from '@/domain/screenshot';
+import {
+  isSameFile,
+  type LibraryAsset,
+  type Screenshot,
+  screenshotSchema,
+} from '@/domain/screenshot';
 import type { ScanStore } from '@/stores/scan';
 import type { Core } from '../core';
 
@@ -15,10 +20,9 @@ export async function importWindow(core: Core, scans: ScanStore, since: number) 
   /** Compares with the record as it is now, so a decision made during the scan stands. */
   function changeFor(asset: LibraryAsset, now: number): Screenshot[] {
     const known = screenshots.get(asset.assetId);
-    // Its page may have been read just before it was deleted.
-    if (known?.status === 'deleted' && known !== atStart.get(asset.assetId)) {
-      if (known.fileName === asset.fileName) return [];
-    }
+    const wasJustDeleted = known?.status === 'deleted' && known !== atStart.get(asset.assetId);
+    // Its page may have been read before that, so this is no sign that it is back.
+    if (wasJustDeleted && isSameFile(known, asset)) return [];
     const record = recordFor(asset, known, now);
     return record !== known && screenshotSchema.safeParse(record).success ? [record] : [];
   }
