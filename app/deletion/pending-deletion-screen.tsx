@@ -2,6 +2,7 @@ import { AccessBlocked } from '@/components/access/access-blocked';
 import { DeletionFooter } from '@/components/deletion/deletion-footer';
 import { OutOfReachBanner } from '@/components/deletion/out-of-reach-banner';
 import { PendingList } from '@/components/deletion/pending-list';
+import { SelectButton } from '@/components/deletion/select-button';
 import { SelectionShortcuts } from '@/components/deletion/selection-shortcuts';
 import { useDeletionActions } from '@/components/deletion/use-deletion-actions';
 import { usePendingList } from '@/components/deletion/use-pending-list';
@@ -18,15 +19,7 @@ export function PendingDeletionScreen() {
   const hasRows = listed.length > 0;
   const targets = chosen ?? listed;
 
-  const selectButton = (
-    <PillButton
-      compact
-      look="neutral"
-      title={chosen ? 'Cancel' : 'Select'}
-      onPress={() => (chosen ? selection.end() : selection.select([]))}
-    />
-  );
-
+  const banner = outOfReach.length > 0 ? <OutOfReachBanner shots={outOfReach} /> : null;
   const footer = (
     <DeletionFooter
       shots={targets}
@@ -52,13 +45,13 @@ export function PendingDeletionScreen() {
           ? `${chosen.length} of ${listed.length} selected`
           : 'Still in Photos until you delete'
       }
-      actions={hasRows && selectButton}
+      actions={hasRows && <SelectButton selection={selection} />}
       footer={hasRows && footer}>
       {state === 'blocked' && (
         <AccessBlocked message="Tearoff needs it to show and delete the originals you marked. Your marks and tasks are kept." />
       )}
       {state === 'checking' && <LoadingState label="Looking for marked originals" />}
-      {!chosen && outOfReach.length > 0 && <OutOfReachBanner shots={outOfReach} />}
+      {!hasRows && banner}
       {chosen && (
         <SelectionShortcuts
           shots={listed}
@@ -67,12 +60,14 @@ export function PendingDeletionScreen() {
           onSelect={selection.select}
         />
       )}
-      {hasRows && <PendingList shots={listed} slicesOf={slicesOf} selection={selection} />}
+      {hasRows && (
+        <PendingList shots={listed} slicesOf={slicesOf} selection={selection} header={banner} />
+      )}
       {state === 'ready' && !hasRows && (
         <EmptyState
           icon="trash-outline"
           message={
-            outOfReach.length > 0
+            banner
               ? 'Nothing within reach is waiting to be deleted.'
               : 'Nothing waiting to be deleted.'
           }

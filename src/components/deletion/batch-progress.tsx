@@ -12,7 +12,7 @@ export function BatchProgress({ done, total }: Progress) {
           <Label variant="strong">{`Deleting: ${done} of ${total}`}</Label>
           {device.photos.deletion.systemConfirms && (
             <Label variant="small" tone="secondary">
-              {`Your phone asks for every ${BATCH_SIZE}.`}
+              {`One prompt per ${BATCH_SIZE}`}
             </Label>
           )}
         </View>

@@ -1,6 +1,6 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef } from 'react';
+import { type ReactElement, useCallback, useRef } from 'react';
 import { useApp } from '@/components/app-context';
 import type { Selection } from '@/components/ui';
 import type { Screenshot } from '@/domain/screenshot';
@@ -12,11 +12,18 @@ interface PendingListProps {
   shots: readonly Screenshot[];
   slicesOf: SlicesOf;
   selection: Selection;
+  /** Scrolls with the rows, so that it can't crowd them out on a small screen. */
+  header: ReactElement | null;
 }
 
 const idOf = (shot: Screenshot) => shot.assetId;
 
-export function PendingList({ shots, slicesOf, selection: { ids, toggle } }: PendingListProps) {
+export function PendingList({
+  shots,
+  slicesOf,
+  selection: { ids, toggle },
+  header,
+}: PendingListProps) {
   const { system } = useApp().device;
   const navigation = useNavigation();
   const { restore } = useDeletionActions();
@@ -41,6 +48,7 @@ export function PendingList({ shots, slicesOf, selection: { ids, toggle } }: Pen
       ref={list}
       data={shots}
       keyExtractor={idOf}
+      ListHeaderComponent={header}
       // Otherwise a row that is marked or put back at the top arrives out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => (

@@ -1,15 +1,14 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { PillButton, SelectionMark, Touchable } from '@/components/ui';
 import type { Screenshot } from '@/domain/screenshot';
 import { BandedThumbnail } from './banded-thumbnail';
 import { SavedStatus } from './saved-status';
+import { useIsCramped } from './use-is-cramped';
 import type { SlicesOf } from './use-saved-slices';
 
 const THUMBNAIL = { width: 60, height: 104 };
-/** On a narrow phone, or with large text, the words need the room more than the picture does. */
-const SMALL_THUMBNAIL = { width: 40, height: 84 };
-const NARROW_WIDTH = 360;
+const SMALL_THUMBNAIL = { width: 40, height: 70 };
 
 interface PendingRowProps {
   shot: Screenshot;
@@ -23,8 +22,7 @@ interface PendingRowProps {
 
 export const PendingRow = memo(function PendingRow(props: PendingRowProps) {
   const { shot, slicesOf, selected, onPress, onLongPress, onRestore } = props;
-  const { width, fontScale } = useWindowDimensions();
-  const size = width / fontScale < NARROW_WIDTH ? SMALL_THUMBNAIL : THUMBNAIL;
+  const size = useIsCramped() ? SMALL_THUMBNAIL : THUMBNAIL;
   const slices = slicesOf(shot);
   const isSelecting = selected !== undefined;
 

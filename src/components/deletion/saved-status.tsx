@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 import { useApp } from '@/components/app-context';
+import { useDayName } from '@/components/candidates/use-day-name';
 import { Icon, Label } from '@/components/ui';
 import type { DateFormats } from '@/domain/date-formats';
 import type { Screenshot } from '@/domain/screenshot';
 import { countOf } from '@/domain/text';
 import type { SavedSlices } from '@/services/deletion/slice-audit';
+import { useIsCramped } from './use-is-cramped';
 
 export interface SavedStatusProps {
   shot: Screenshot;
@@ -26,10 +28,16 @@ function detailOf({ shot, slices }: SavedStatusProps, dates: DateFormats): strin
   return slices?.lost.length ? 'Its slice is missing' : `Taken ${dates.day(shot.createdAt)}`;
 }
 
-function whenMarked(markedAt: number, dates: DateFormats): string {
-  return Math.abs(dates.daysFromToday(markedAt)) <= 1
-    ? `${dates.relativeDay(markedAt).toLowerCase()}, ${dates.time(markedAt)}`
-    : dates.day(markedAt);
+function MarkedLine({ markedAt }: { markedAt: number }) {
+  const { dates } = useApp();
+  const day = useDayName(markedAt);
+  const time = useIsCramped() ? '' : `, ${dates.time(markedAt)}`;
+  const isRecent = Math.abs(dates.daysFromToday(markedAt)) <= 1;
+  return (
+    <Label variant="small" tone="secondary">
+      Marked {isRecent ? day.toLowerCase() + time : dates.day(markedAt)}
+    </Label>
+  );
 }
 
 /** What is kept of an original, and when it was marked. */
@@ -47,11 +55,7 @@ export function SavedStatus({ shot, slices }: SavedStatusProps) {
       <Label variant="small" numberOfLines={2}>
         {detailOf({ shot, slices }, dates)}
       </Label>
-      {shot.markedAt !== null && (
-        <Label variant="small" tone="secondary">
-          Marked {whenMarked(shot.markedAt, dates)}
-        </Label>
-      )}
+      {shot.markedAt !== null && <MarkedLine markedAt={shot.markedAt} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useApp } from '@/components/app-context';
-import { notify, notifyFailure, useOverlays } from '@/components/ui';
+import { clearNotice, notify, notifyFailure, useOverlays } from '@/components/ui';
 import { describeReport, fellShort } from '@/domain/deletion-report';
 import { describeDeletion, describeLoss, describeRestore } from '@/domain/deletion-wording';
 import { windowStart } from '@/domain/import-rules';
@@ -26,6 +26,7 @@ export function useDeletionActions() {
 
     async function deleteOriginals(shots: readonly Screenshot[], unsaved: number): Promise<void> {
       const { recoverable } = device.photos.deletion;
+      clearNotice();
       const report = await deletion.deleteOriginals(shots, () =>
         confirm({
           title: `Delete ${countOf(shots.length, 'screenshot')}?`,

@@ -58,6 +58,13 @@ describe('one request', () => {
     expect(statusesIn(app, shots)).toEqual(['deleted']);
   });
 
+  it('goes ahead if Stop comes after it was made', async () => {
+    const { app, photos, shots } = await launchWithMarked(2);
+    photos.confirmsDeletion = async () => app.deletion.stop() ?? true;
+
+    expect(await tapDelete(app, shots)).toEqual(only({ deleted: 2 }));
+  });
+
   it('is never made twice at once', async () => {
     const { app, photos, shots } = await launchWithMarked(2);
     let answer = (_: boolean) => {};

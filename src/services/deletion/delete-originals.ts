@@ -47,9 +47,11 @@ export function createDeleteOriginals(
   const { photos } = core.device;
   const activity = createStore<{ progress: Progress | null }>(() => ({ progress: null }));
   let isRunning = false;
+  let isStopRequested = false;
   let report = emptyReport();
 
-  const hasStopped = () => report.stopped || core.lifetime.hasEnded();
+  /** Asked only with work still to do, so a Stop during the last request isn't reported as one. */
+  const stopsHere = () => (report.stopped ||= isStopRequested || core.lifetime.hasEnded());
 
   function count(findings: Finding[], fates: Fates): FileIdentity[] {
     marks.record(findings);
@@ -64,7 +66,7 @@ export function createDeleteOriginals(
   async function deleteBatch(batch: FileIdentity[], shownAsSaved: Set<FileIdentity>) {
     const locateSent = await locator.watchDeletion();
     const findings = await locator.locate(batch.filter(marks.isMarked));
-    if (hasStopped()) return [];
+    if (stopsHere()) return [];
 
     // Nothing is awaited from here to the request, so no restore can slip in between.
     const marked = count(findings, FATE_BEFORE_REQUEST).filter(marks.isMarked);
@@ -80,7 +82,7 @@ export function createDeleteOriginals(
 
   async function deleteInBatches(listed: readonly FileIdentity[], shownAsSaved: Set<FileIdentity>) {
     for (const [index, batch] of inBatches(listed, BATCH_SIZE).entries()) {
-      if (hasStopped()) return;
+      if (stopsHere()) return;
       activity.setState({ progress: { done: index * BATCH_SIZE, total: listed.length } });
       if (batch.some(file => shownAsSaved.has(file))) await audit.run();
       const survivors = await deleteBatch(batch, shownAsSaved);
@@ -89,7 +91,7 @@ export function createDeleteOriginals(
       // Such a system gives up at the first file that it can't delete, and never tries the rest.
       report.failed -= survivors.length;
       for (const file of survivors) {
-        if (!hasStopped()) await deleteBatch([file], shownAsSaved);
+        if (!stopsHere()) await deleteBatch([file], shownAsSaved);
       }
     }
   }
@@ -101,6 +103,7 @@ export function createDeleteOriginals(
   ): Promise<DeletionReport | null> {
     if (isRunning) return null;
     isRunning = true;
+    isStopRequested = false;
     report = emptyReport();
     const shownAsSaved = new Set(listed.filter(file => audit.savedFrom(file)?.length !== 0));
     try {
@@ -117,6 +120,6 @@ export function createDeleteOriginals(
     activity,
     deleteOriginals,
     /** Sends nothing more. What the system already has goes ahead. */
-    stop: () => void (report.stopped = true),
+    stop: () => void (isStopRequested = true),
   };
 }
