@@ -16,6 +16,11 @@ const SCROLL_SPEED = 0.7;
 /** What a drag does: resize by one edge, move the band, or draw a new one. */
 export type DragKind = BandEdge | 'move' | 'draw';
 
+export function isEdge(kind: DragKind | undefined): kind is BandEdge {
+  'worklet';
+  return kind === 'top' || kind === 'bottom';
+}
+
 export interface DragStart {
   kind: DragKind;
   band: Band;
@@ -46,7 +51,7 @@ export function draggedBand(layout: PictureLayout, start: DragStart, travel: num
   const { kind, band } = start;
   const rows = travel / layout.scale;
   if (kind === 'move') return moveBand(band, rows, layout.image);
-  if (kind !== 'draw') return moveEdge(band, kind, band[kind] + rows, layout.image);
+  if (isEdge(kind)) return moveEdge(band, kind, band[kind] + rows, layout.image);
   const from = rowAtY(layout, start.y);
   return drawBand(from, from + rows, layout.image);
 }

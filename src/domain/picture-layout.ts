@@ -45,6 +45,11 @@ export function maxOffset(layout: PictureLayout, zoom: number): number {
   return Math.max(0, layout.contentHeight - layout.frame.height / zoom);
 }
 
+export function maxLeft(layout: PictureLayout, zoom: number): number {
+  'worklet';
+  return layout.frame.width * (1 - 1 / zoom);
+}
+
 /** The space above content that is too short to fill the frame, in points on the screen. */
 export function centringGap(layout: PictureLayout, zoom: number): number {
   'worklet';

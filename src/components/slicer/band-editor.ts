@@ -8,18 +8,18 @@ import {
   startingBand,
   wholeOf,
 } from '@/domain/band';
-import type { DragKind } from '@/domain/band-drag';
+import { type DragKind, isEdge } from '@/domain/band-drag';
 import type { Band } from '@/domain/geometry';
 import { spansScreens } from '@/domain/picture-layout';
 import type { System } from '@/native/system';
 import type { Picture } from '@/services/picture';
 
 const EDGES: BandEdge[] = ['top', 'bottom'];
-/** Rows between the probes for a neighbouring block: fewer than any line of text has. */
-const PROBE_ROWS = 8;
+/** Rows between the probes for a neighbouring block: fewer than any block has. */
+const PROBE_ROWS = 24;
 
 /** How the band came to be where it is, which decides how the screen follows it. */
-export type Cause = 'drag' | 'snap' | 'nudge' | 'choice' | 'opening';
+type Cause = 'drag' | 'snap' | 'nudge' | 'choice' | 'opening';
 
 interface EditorState {
   /** Where the band rests. During a drag, only the UI thread knows where it is. */
@@ -115,7 +115,7 @@ export function createBandEditor(
     hold(kind: DragKind): void {
       act();
       if (kind === 'draw') system.haptic('press');
-      else if (kind !== 'move') touchEdge(kind);
+      if (isEdge(kind)) touchEdge(kind);
     },
 
     startDrag: () => state.setState({ isDragging: true }),

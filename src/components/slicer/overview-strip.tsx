@@ -6,10 +6,9 @@ import { useStore } from 'zustand';
 import { PicturePart } from '@/components/viewer/picture-part';
 import type { Viewport } from '@/components/viewer/use-viewport';
 import { clamp, heightOf, wholeOf } from '@/domain/band';
-import type { Band, Size } from '@/domain/geometry';
+import type { Band } from '@/domain/geometry';
 import { rowsInView, yOfRow } from '@/domain/picture-layout';
 import { rowsOfTile, tilesOver } from '@/domain/tiles';
-import type { TileMaker } from '@/services/tile-maker';
 import { GUTTER, usePalette } from '@/styles/theme';
 import type { Slicing } from './use-slicing';
 
@@ -24,9 +23,14 @@ function markOver(rows: Band, scale: number) {
   return { top: ((rows.top + rows.bottom) * scale - height) / 2, height };
 }
 
-function Miniature({ tiles, image, scale }: { tiles: TileMaker; image: Size; scale: number }) {
+/** It fills in from the top, and waits while a drag needs every frame. */
+function Miniature({ slicing: { picture, editor }, scale }: { slicing: Slicing; scale: number }) {
+  const { tiles, size: image } = picture;
+  const isDragging = useStore(editor.state, state => state.isDragging);
   const rough = useStore(tiles.made, state => state.rough);
-  useEffect(() => tiles.want('rough', tilesOver(image, wholeOf(image))), [tiles, image]);
+  useEffect(() => {
+    tiles.want('rough', isDragging ? [] : tilesOver(image, wholeOf(image)));
+  }, [tiles, image, isDragging]);
   return Object.entries(rough).map(([tile, uri]) => (
     <PicturePart key={uri} uri={uri} rows={rowsOfTile(image, Number(tile))} scale={scale} />
   ));
@@ -43,7 +47,7 @@ interface OverviewStripProps {
  * Screen readers skip it, as they scroll the picture itself.
  */
 export function OverviewStrip({ viewport, slicing, saved }: OverviewStripProps) {
-  const { picture, shown } = slicing;
+  const { shown } = slicing;
   const { layout, offset, jumpTo } = viewport;
   const { accent } = usePalette();
   const height = clamp(layout.frame.height - 4 * GUTTER, GUTTER, TALLEST);
@@ -80,7 +84,7 @@ export function OverviewStrip({ viewport, slicing, saved }: OverviewStripProps) 
         <View pointerEvents="none" className="flex-1">
           <View className="absolute -inset-0.5 rounded-md border border-secondary bg-background" />
           <View className="flex-1 overflow-hidden rounded bg-chip">
-            <Miniature tiles={picture.tiles} image={layout.image} scale={scale} />
+            <Miniature slicing={slicing} scale={scale} />
             {saved.map((band, index) => (
               <View
                 key={index}

@@ -8,6 +8,7 @@ import {
   draggedBand,
   type DragKind,
   type DragStart,
+  isEdge,
   partAt,
   TAP_SLOP,
 } from '@/domain/band-drag';
@@ -27,7 +28,7 @@ interface Drag extends DragStart {
 /** Moves, resizes and draws the band on the UI thread. The editor hears of the start and the end. */
 export function useBandGestures(slicing: Slicing | null, viewport: Viewport) {
   const drag = useSharedValue<Drag | null>(null);
-  /** How far the finger has gone down the screen. Null while this may still be a tap. */
+  /** How far the finger has gone down the screen. Null until it is surely no tap, and afterwards. */
   const travel = useSharedValue<number | null>(null);
 
   // Leaving in the middle of a drag would keep its frame loop running.
@@ -43,7 +44,6 @@ export function useBandGestures(slicing: Slicing | null, viewport: Viewport) {
       'worklet';
       const { y, absoluteY } = touch;
       drag.set({ kind, band: resting.get(), y, offset: offset.get(), screenY: absoluteY });
-      travel.set(null);
       scheduleOnRN(hold, kind);
     };
 
@@ -75,8 +75,7 @@ export function useBandGestures(slicing: Slicing | null, viewport: Viewport) {
       if (!start) return;
       const distance = touch.absoluteY - start.screenY;
       if (travel.get() === null) {
-        const isGrip = start.kind === 'top' || start.kind === 'bottom';
-        if (!isGrip && Math.abs(distance) <= TAP_SLOP) return;
+        if (!isEdge(start.kind) && Math.abs(distance) <= TAP_SLOP) return;
         scheduleOnRN(startDrag);
         scrollNearEnds(start);
       }
@@ -95,9 +94,10 @@ export function useBandGestures(slicing: Slicing | null, viewport: Viewport) {
       drag.set(null);
       if (!start) return;
       if (travel.get() !== null) {
+        travel.set(null);
         resting.set(shown.get());
         scheduleOnRN(endDrag, shown.get());
-      } else if (wasLetGo && Math.abs(touch.translationX) <= 2 * TAP_SLOP) {
+      } else if (wasLetGo && !isEdge(start.kind) && Math.abs(touch.translationX) <= 2 * TAP_SLOP) {
         tapAt(start.y);
       }
     };
@@ -108,35 +108,32 @@ export function useBandGestures(slicing: Slicing | null, viewport: Viewport) {
       .maxPointers(1)
       .onTouchesDown(({ changedTouches, numberOfTouches, pointerType }, gesture) => {
         const touch = changedTouches[0];
-        if (!touch || numberOfTouches > 1) return;
+        if (!touch || numberOfTouches > 1 || travel.get() !== null) return;
         const part = pointerType !== PointerType.KEY && partAt(layout, resting.get(), touch);
-        if (part) begin(part, touch);
-        else gesture.fail();
+        if (part) return begin(part, touch);
+        drag.set(null);
+        gesture.fail();
       })
       .onStart(follow)
       .onUpdate(follow)
       .onEnd(finish);
 
-    const draw = Gesture.Pan()
+    const longPress = Gesture.Pan()
       .activateAfterLongPress(LONG_PRESS_MS)
       .maxPointers(1)
-      .onTouchesDown(({ changedTouches, numberOfTouches, pointerType }, gesture) => {
-        const touch = changedTouches[0];
-        if (!touch || numberOfTouches > 1) return;
+      .onStart(touch => {
         // Someone who pauses on the band before dragging it still means to drag it.
-        if (pointerType === PointerType.KEY || partAt(layout, resting.get(), touch)) gesture.fail();
+        if (!drag.get() && touch.pointerType !== PointerType.KEY) begin('draw', touch);
       })
-      .onStart(touch => begin('draw', touch))
       .onUpdate(follow)
       .onEnd(finish);
 
     const tap = Gesture.Tap()
       .maxDistance(2 * TAP_SLOP)
       .onStart(touch => {
-        const part = partAt(layout, resting.get(), touch);
-        if (touch.pointerType !== PointerType.KEY && (!part || part === 'move')) tapAt(touch.y);
+        if (touch.pointerType !== PointerType.KEY && !isEdge(drag.get()?.kind)) tapAt(touch.y);
       });
 
-    return Gesture.Race(adjust, draw, tap);
+    return Gesture.Race(adjust, longPress, tap);
   }, [slicing, viewport, drag, travel]);
 }

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useApp } from '@/components/app-context';
-import { notifyFailure } from '@/components/ui';
+import { clearNotice, notifyFailure } from '@/components/ui';
 import { bandRefusal } from '@/domain/band-limits';
 import type { Screenshot } from '@/domain/screenshot';
 import type { Task } from '@/domain/task';
@@ -32,6 +32,7 @@ export function useSaving(
     const refusal = bandRefusal(band);
     if (refusal) return notifyFailure(refusal);
 
+    clearNotice();
     isLocked.current = true;
     setUnderWay(afterwards);
     const doubleTapOver = new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_MS));

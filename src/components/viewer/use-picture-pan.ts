@@ -6,7 +6,7 @@ import {
   useSharedValue,
   withDecay,
 } from 'react-native-reanimated';
-import { maxOffset } from '@/domain/picture-layout';
+import { maxLeft, maxOffset } from '@/domain/picture-layout';
 import type { Viewport } from './use-viewport';
 
 /** A scroll view claims a drag after 8 to 10 points. These fall on either side of that. */
@@ -40,6 +40,7 @@ export function usePicturePan({ layout, offset, left, zoom, jumpTo, shiftTo }: V
         .maxPointers(1)
         .onBegin(({ absoluteX, absoluteY }) => {
           cancelAnimation(coast);
+          cancelAnimation(left);
           wasOffered.set(false);
           start.set({ x: absoluteX, y: absoluteY, left: left.get(), offset: offset.get() });
         })
@@ -62,10 +63,13 @@ export function usePicturePan({ layout, offset, left, zoom, jumpTo, shiftTo }: V
           jumpTo(from.offset - (absoluteY - from.y) / zoom.get());
           coast.set(offset.get());
         })
-        .onEnd(({ velocityY, pointerType }, wasLetGo) => {
+        .onEnd(({ velocityX, velocityY, pointerType }, wasLetGo) => {
           if (!wasLetGo || pointerType === PointerType.MOUSE) return;
-          const end = maxOffset(layout, zoom.get());
-          coast.set(withDecay({ velocity: -velocityY / zoom.get(), clamp: [0, end] }));
+          const scale = zoom.get();
+          const slowTo = (end: number, speed: number) =>
+            end > 0 ? withDecay({ velocity: -speed / scale, clamp: [0, end] }) : 0;
+          coast.set(slowTo(maxOffset(layout, scale), velocityY));
+          left.set(slowTo(maxLeft(layout, scale), velocityX));
         }),
     [layout, offset, left, zoom, jumpTo, shiftTo, start, wasOffered, coast],
   );

@@ -10,11 +10,11 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import { clamp } from '@/domain/band';
 import type { Band } from '@/domain/geometry';
-import { maxOffset, type PictureLayout, rowsInView } from '@/domain/picture-layout';
+import { maxLeft, maxOffset, type PictureLayout, rowsInView } from '@/domain/picture-layout';
 
 export type Viewport = ReturnType<typeof useViewport>;
 
-/** Which part of a picture is in its frame. It lives on the UI thread, and its methods are worklets. */
+/** Which part of a picture is in its frame. Its methods are worklets. */
 export function useViewport(layout: PictureLayout, startOffset = 0) {
   const scrollView = useAnimatedRef<Animated.ScrollView>();
   const offset = useScrollOffset(scrollView, useSharedValue(startOffset));
@@ -37,7 +37,7 @@ export function useViewport(layout: PictureLayout, startOffset = 0) {
       },
       shiftTo: (x: number) => {
         'worklet';
-        left.set(clamp(x, 0, layout.frame.width * (1 - 1 / zoom.get())));
+        left.set(clamp(x, 0, maxLeft(layout, zoom.get())));
       },
     }),
     [layout, startOffset, scrollView, offset, left, zoom],
