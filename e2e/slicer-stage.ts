@@ -1,0 +1,97 @@
+import type { Page } from '@playwright/test';
+import { taskIdOfSlice } from '../src/domain/slice-files';
+import {
+  addScreenshot,
+  type Drawing,
+  edgeHandle,
+  expect,
+  install,
+  openSlicer,
+  phoneOf,
+  readBand,
+} from './support';
+
+type Point = { x: number; y: number };
+
+/** Chat bubbles of two lines each, 200 rows high and 400 apart. */
+export function chat(height = 2532, width = 1170) {
+  const blocks = Array.from({ length: Math.floor((height - 200) / 400) }, (_, index) => ({
+    top: 300 + index * 400,
+    bottom: 500 + index * 400,
+    color: '#e2e2ea',
+    inset: 48,
+  }));
+  const lines = blocks.flatMap(({ top }, index) => [
+    { text: `Message ${index + 1}: the parcel is waiting`, row: top + 32, left: 90 },
+    { text: 'Collect it from the locker today', row: top + 112, left: 90 },
+  ]);
+  return { width, height, blocks, lines };
+}
+
+/** Installs the app and opens the Slicer on a drawing. */
+export async function startSlicing(page: Page, drawing: Drawing) {
+  await install(page);
+  const id = await addScreenshot(page, drawing);
+  await openSlicer(page, id);
+
+  const picture = page.getByTestId('slicer-image');
+  const pictureTop = async () => (await picture.boundingBox())!.y;
+  const scale = (await picture.boundingBox())!.width / (drawing.width ?? 1170);
+  /** Where a source row is on the screen, well to the left of the grips. */
+  const pointAt = async (row: number) => ({ x: 60, y: (await pictureTop()) + row * scale });
+
+  async function gripPoint(edge: 'Top' | 'Bottom') {
+    await edgeHandle(page, edge).hover();
+    const box = (await edgeHandle(page, edge).boundingBox())!;
+    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  }
+  return { id, picture, pictureTop, scale, pointAt, gripPoint };
+}
+
+export const expectBand = (page: Page) => expect.poll(() => readBand(page));
+
+export const savedSlices = async (page: Page) =>
+  (await phoneOf(page).sliceFiles()).filter(taskIdOfSlice);
+
+const EVENTS = {
+  mouse: { down: 'mousePressed', move: 'mouseMoved', up: 'mouseReleased' },
+  touch: { down: 'touchStart', move: 'touchMove', up: 'touchEnd' },
+} as const;
+
+/** A mouse or a finger that can start anywhere, and pause along the way. */
+export async function pointerOf(page: Page, kind: keyof typeof EVENTS) {
+  const session = await page.context().newCDPSession(page);
+  let at: Point = { x: 0, y: 0 };
+
+  function send(phase: 'down' | 'move' | 'up', point: Point) {
+    at = point;
+    return kind === 'mouse'
+      ? session.send('Input.dispatchMouseEvent', {
+          type: EVENTS.mouse[phase],
+          button: 'left',
+          buttons: phase === 'up' ? 0 : 1,
+          clickCount: 1,
+          ...at,
+        })
+      : session.send('Input.dispatchTouchEvent', {
+          type: EVENTS.touch[phase],
+          touchPoints: phase === 'up' ? [] : [at],
+        });
+  }
+
+  const pointer = {
+    down: (point: Point) => send('down', point),
+    up: () => send('up', at),
+    async moveBy(dy: number, steps = 4) {
+      for (let step = 0; step < steps; step++) await send('move', { ...at, y: at.y + dy / steps });
+    },
+    tap: (point: Point) => Promise.all([pointer.down(point), pointer.up()]),
+    /** The first move follows at once, or a slow machine would make a long press of it. */
+    async drag(point: Point, dy: number) {
+      await Promise.all([pointer.down(point), pointer.moveBy(dy / 4, 1)]);
+      await pointer.moveBy((dy * 3) / 4, 3);
+      await pointer.up();
+    },
+  };
+  return pointer;
+}
