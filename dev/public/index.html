@@ -25,6 +25,11 @@
       textarea {
         field-sizing: content;
       }
+      /* As on a phone, a covered screen keeps its size. A list of rows that measure 0 draws them all. */
+      #root [style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
