@@ -2,6 +2,7 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import type { TextStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNewCandidateCount } from '@/components/candidates/use-new-candidate-count';
 import { usePendingCount } from '@/components/deletion/use-pending-count';
@@ -17,6 +18,19 @@ const LARGEST_BADGE = 99;
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+/** Beside the icon, and with a width of its own, or the icon's box would cut "99+" short. */
+function badgeStyle(text: string): TextStyle {
+  const width = 11 + 7 * text.length;
+  return {
+    start: 20,
+    width,
+    maxWidth: width,
+    paddingHorizontal: 0,
+    fontSize: 11,
+    fontWeight: '600',
+  };
+}
+
 function tabOptions(
   title: string,
   icon: 'images' | 'checkmark-circle' | 'trash',
@@ -24,10 +38,12 @@ function tabOptions(
   badge?: { count: number; meaning: string },
 ): BottomTabNavigationOptions {
   const count = badge?.count ?? 0;
+  const text = count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : String(count);
   return {
     title,
     tabBarButtonTestID: testID,
-    tabBarBadge: count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : count || undefined,
+    tabBarBadge: count ? text : undefined,
+    tabBarBadgeStyle: badgeStyle(text),
     tabBarAccessibilityLabel: count ? `${title}, ${count} ${badge?.meaning}` : undefined,
     tabBarIcon: ({ focused }) => (
       <Icon
@@ -52,13 +68,6 @@ export function Tabs() {
         tabBarInactiveTintColor: palette.secondary,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: 11, lineHeight: 16 },
-        tabBarBadgeStyle: {
-          color: palette['on-fill'],
-          fontSize: 11,
-          fontWeight: '600',
-          start: 20,
-          end: 'auto',
-        },
         tabBarStyle: { height: BAR_HEIGHT + bottom, elevation: 0 },
       }}>
       <Tab.Screen
