@@ -2,9 +2,9 @@ import { createChat, openScreenshot } from '../../test/synthetic-screenshot';
 import { createFakeFiles } from '../../test/fakes/files';
 import { createContentReader } from './content-reader';
 
-const chat = createChat({ height: 9000 });
+const chat = createChat({ height: 6000 });
 const start = { top: 0, bottom: 1000 };
-const end = { top: 8000, bottom: 9000 };
+const end = { top: 5000, bottom: 6000 };
 const onTextNear = row => chat.lines.find(line => line.top > row).top + 10;
 
 function setUp() {
@@ -25,13 +25,13 @@ test('reading makes those rows snap, and leaves far ones and no files', async ()
   const { reader, files, snapsNear } = setUp();
   expect(snapsNear(500)).toBe(false);
   await reader.read(start);
-  expect([snapsNear(500), snapsNear(8500)]).toEqual([true, false]);
+  expect([snapsNear(500), snapsNear(5500)]).toEqual([true, false]);
   expect(files.temporary.size).toBe(0);
 });
 
 test('reading more changes no answer about the rows already asked for', async () => {
   const { reader } = setUp();
-  const view = { top: 4000, bottom: 5200 };
+  const view = { top: 2500, bottom: 3500 };
   const answers = () => [
     reader.blockAt(view.top),
     reader.blockAt(view.bottom),

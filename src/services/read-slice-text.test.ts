@@ -13,6 +13,9 @@ function setUp(shot, wording = index => `Line ${index}`) {
     rowsByUri.set(uri, rows);
     return uri;
   });
+  // This recognizer needs no pixels, and encoding whole strips is slow.
+  const { render } = image;
+  image.render = request => render({ size: { width: 1, height: 1 }, ...request });
   const text = shot.lines.map((_, index) => wording(index));
   const recognize = jest.fn(async uri => {
     const { top, bottom } = rowsByUri.get(uri);

@@ -55,6 +55,18 @@ test('what lies between two dividers is one row, also on a card', () => {
   expectBlocks(shot, rows);
 });
 
+test('tiles side by side come as one row', () => {
+  const shot = createScreenshot();
+  const rows = [100, 232].map(y => {
+    for (const x of [16, 201]) {
+      shot.fill(x, y, 173, 120, 200, 12);
+      shot.paragraph(y + 90, 1, x + 12, 140);
+    }
+    return { top: shot.px(y), bottom: shot.px(y + 120) };
+  });
+  expectBlocks(shot, rows);
+});
+
 test('a one-word bubble is a block of its own', () => {
   const shot = createScreenshot();
   expectBlocks(shot, [shot.bubble(200, 1, 'left', 56), shot.bubble(243, 1, 'right', 56)]);

@@ -62,7 +62,7 @@ export function codeBlock(layout: Layout, code: Span): Block {
 function blocksOfSection(layout: Layout, section: Span, tallest: number): Span[] {
   const { unit } = layout.picture;
   const lines = layout.lines
-    .filter(line => encloses(section, line) || lengthOf(clip(line, section)) > OFFCUT * unit)
+    .filter(line => lengthOf(clip(line, section)) > Math.min(lengthOf(line) / 2, OFFCUT * unit))
     .map(line => clip(line, section));
   if (lines.length === 0) return [];
 

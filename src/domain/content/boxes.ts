@@ -12,7 +12,9 @@ const OVERSHOOT = 0.02;
 const NARROWEST_BOX = 0.08 * COLUMNS;
 /** The share of a box's width that is level at its top and bottom. The rest is corners. */
 const LEVEL_SHARE = 0.5;
+/** A flat colour varies this much after JPEG, or in a gentle gradient. */
 const PLAIN_FILL = 10;
+const HALF_GUTTER = 0.03 * COLUMNS;
 
 /** A bubble, card, button, picture or avatar. */
 export interface Box extends Span {
@@ -101,11 +103,24 @@ function boxBetween(plane: Plane, rows: Span, sides: readonly Wall[]): Box | nul
   const places = sides.map(side => side.column);
   const columns = { start: Math.min(...places), end: Math.max(...places) };
   if (lengthOf(columns) < NARROWEST_BOX) return null;
-  const top = borderNear(plane, rows.start, -1, columns);
-  const bottom = top === null ? null : borderNear(plane, rows.end - 1, 1, columns);
-  if (top === null || bottom === null) return null;
   const contrast = Math.max(...sides.map(side => side.contrast));
-  return { start: top, end: bottom + 1, columns, contrast };
+  for (const part of [columns, ...tilesIn(columns, places)]) {
+    const top = borderNear(plane, rows.start, -1, part);
+    const bottom = top === null ? null : borderNear(plane, rows.end - 1, 1, part);
+    if (top !== null && bottom !== null) return { start: top, end: bottom + 1, columns, contrast };
+  }
+  return null;
+}
+
+/** Two tiles side by side have a gutter where one box would have its middle. */
+function tilesIn(columns: Span, wallColumns: readonly number[]): Span[] {
+  const middle = Math.round(middleOf(columns));
+  const hasGutter = wallColumns.some(column => Math.abs(column - middle) <= HALF_GUTTER);
+  if (!hasGutter || lengthOf(columns) < COLUMNS / 2) return [];
+  return [
+    { start: columns.start, end: middle },
+    { start: middle, end: columns.end },
+  ];
 }
 
 /** The box's last row in the given direction: the sharpest level change near its walls' end. */

@@ -3,6 +3,7 @@ import { codeBlock, findBlocks, TALLEST_BLOCK } from './blocks';
 import { gridFor, piecesOf, type Piece } from './grid';
 import { blankInk, measureRow, UPRIGHT_ROWS } from './ink';
 import { layoutOf } from './layout';
+import { widestGap } from './lines';
 import { likelyRows } from './opening';
 import { blankPicture, paint } from './picture';
 import { snapRow, type Edge } from './snap';
@@ -22,9 +23,6 @@ import {
 
 /** A tap this close to a block was meant for it. */
 const NEAR_MISS = 0.06;
-/** Any thinner, and a gap may be the one between an accent and its letter. */
-const THINNEST_SEAM = 2;
-const AMPLE_SEAM = 0.04;
 
 /** What is known of an image's content, from the pieces added so far. Rows are source rows. */
 export interface ContentMap {
@@ -129,11 +127,7 @@ export function createContentMap(source: Size): ContentMap {
     },
 
     gapWithin(rows) {
-      const gaps = runsIn(
-        rowsInside(rows),
-        row => isMeasured(row) && ink.boldest[row] === 0,
-      ).filter(gap => lengthOf(gap) >= THINNEST_SEAM);
-      const gap = bestOf(gaps.reverse(), run => Math.min(lengthOf(run), AMPLE_SEAM * unit));
+      const gap = widestGap(ink, unit, runsIn(rowsInside(rows), isMeasured));
       return gap ? Math.round(middleOf(gap) * step) : null;
     },
   };

@@ -9,10 +9,15 @@ const BOLDEST_WALLPAPER = 32;
 const SHORTEST_LINE = 0.008;
 
 /** Lines this close always belong together, and lines this far apart never do. */
-const TIGHT_GAP = 0.026;
+const TIGHT_GAP = 0.031;
 const WIDE_GAP = 0.058;
 /** In between, a gap parts two blocks if it is this much wider than the one next to it. */
 const PARTING_RATIO = 1.5;
+
+/** Any thinner, and a gap may be the one between an accent and its letter. */
+const THINNEST_GAP_ROWS = 2;
+/** A card's two sides. More may be the stems of a headline, which are too long to count as ink. */
+const MOST_EDGES_IN_GAP = 2;
 
 /** Unbroken rows of content: lines of text, but also icons and photos. */
 export function findLines(ink: Ink, unit: number, window: Span): Span[] {
@@ -25,6 +30,16 @@ export function findLines(ink: Ink, unit: number, window: Span): Span[] {
 function hasWallpaper(ink: Ink, { start, end }: Span): boolean {
   const between = ink.boldest.subarray(start, end).filter(stroke => stroke < BOLDEST_WALLPAPER);
   return between.filter(stroke => stroke > 0).length > between.length * PATTERNED_SHARE;
+}
+
+/** The widest run of rows that surely holds no text and, among ample ones, the lowest. */
+export function widestGap(ink: Ink, unit: number, within: readonly Span[]): Span | undefined {
+  const isBlank = (row: number) =>
+    ink.boldest[row] === 0 && ink.hardEdges[row]! <= MOST_EDGES_IN_GAP;
+  const gaps = within
+    .flatMap(rows => runsIn(rows, isBlank))
+    .filter(gap => lengthOf(gap) >= THINNEST_GAP_ROWS);
+  return bestOf(gaps.reverse(), gap => Math.min(lengthOf(gap), TIGHT_GAP * unit));
 }
 
 /** Groups lines by their spacing, as a reader does, into paragraphs of at most `tallest` rows. */

@@ -7,9 +7,12 @@ import { bestOf, clip, encloses, lengthOf, middleOf, overlap, without, type Span
 /** Unbroken rows any taller are a picture, not a line of text. */
 const TALLEST_LINE = 0.18;
 const PICTURE_WEIGHT = 0.02;
+/** A large photo beats the buttons around it, but not a few lines of text. */
+const LARGE_PHOTO = { shortest: 0.5, interest: 0.4 };
 /** About three full lines. More text than that makes a block no likelier. */
 const AMPLE_INK = 2000;
 const CARD_BONUS = 1.3;
+const BUTTON_WEIGHT = 0.5;
 /** One line alone is mostly a heading, a tab or a search field. */
 const LONE_LINE = { tallest: 0.06, weight: 0.6 };
 /** In a chat, even the shortest message beats a time stamp. */
@@ -36,15 +39,27 @@ export function likelyRows(layout: Layout, view: Span, taken: readonly Span[]): 
     .filter(code => !whole.some(block => encloses(block, code)))
     .map(code => codeBlock(layout, code))
     .filter(isFree);
+  const photos = largePhotos(layout, area).filter(isFree);
 
   const isChat = blocks.filter(block => encloses(area, block) && isBubble(block)).length >= 2;
-  const best = bestOf([...whole, ...codes], block => {
+  const best = bestOf([...whole, ...codes, ...photos], block => {
     const place = (middleOf(block) - area.start) / lengthOf(area);
-    const interest = interestOf(layout, block) + (isChat && isBubble(block) ? BUBBLE_BONUS : 0);
+    const interest = photos.includes(block)
+      ? LARGE_PHOTO.interest
+      : interestOf(layout, block) + (isChat && isBubble(block) ? BUBBLE_BONUS : 0);
     return interest * (1 - Math.abs(place - (isChat ? CHAT_FOCUS : FOCUS)));
   });
   const room = best && free.find(part => encloses(part, best));
   return best && room ? clip(best.outer, room) : null;
+}
+
+/** A photo often runs under the bars, so it is trimmed to the area if most of it is there. */
+function largePhotos({ codes, lines, picture }: Layout, area: Span): Block[] {
+  return lines
+    .filter(line => lengthOf(line) >= LARGE_PHOTO.shortest * picture.unit)
+    .filter(line => !codes.some(code => overlap(code, line)))
+    .map(line => ({ ...clip(line, area), outer: line }))
+    .filter(photo => lengthOf(photo) > lengthOf(photo.outer) / 2);
 }
 
 function isBubble({ columns }: Block): boolean {
@@ -53,6 +68,11 @@ function isBubble({ columns }: Block): boolean {
     Math.abs(middleOf(columns) - COLUMNS / 2) >= OFF_CENTRE &&
     Math.min(columns.start, COLUMNS - columns.end) <= BUBBLE_INSET
   );
+}
+
+function shapeWeight(block: Block): number {
+  if (!block.columns) return 1;
+  return isBubble(block) || lengthOf(block.columns) > COLUMNS / 2 ? CARD_BONUS : BUTTON_WEIGHT;
 }
 
 function interestOf({ codes, ink, lines, picture }: Layout, block: Block): number {
@@ -67,8 +87,6 @@ function interestOf({ codes, ink, lines, picture }: Layout, block: Block): numbe
   }
   const isLone = rows <= LONE_LINE.tallest * picture.unit;
   return (
-    Math.sqrt(Math.min(1, text / AMPLE_INK)) *
-    (isLone ? LONE_LINE.weight : 1) *
-    (block.columns ? CARD_BONUS : 1)
+    Math.sqrt(Math.min(1, text / AMPLE_INK)) * (isLone ? LONE_LINE.weight : 1) * shapeWeight(block)
   );
 }
