@@ -64,7 +64,8 @@ function boxesIn(plane: Plane): Box[] {
   return boxes;
 }
 
-function findWalls({ tones, unit, window }: Plane): Wall[] {
+function findWalls(plane: Plane): Wall[] {
+  const { tones, unit, window } = plane;
   const shortest = Math.ceil(SHORTEST_WALL * unit);
   const walls: Wall[] = [];
   for (let column = 1; column < COLUMNS - 1; column++) {
@@ -74,11 +75,7 @@ function findWalls({ tones, unit, window }: Plane): Wall[] {
       if (edge < FAINTEST_BORDER && edge > -FAINTEST_BORDER) continue;
       const high = column + Math.sign(edge);
       const low = column - Math.sign(edge);
-      const rows = runAround(
-        row,
-        window,
-        at => tones[at * COLUMNS + high]! - tones[at * COLUMNS + low]! >= FAINTEST_BORDER / 2,
-      );
+      const rows = followWall(plane, row, high, low);
       if (lengthOf(rows) < shortest) continue;
       if (isPlain(tones, rows, high) || isPlain(tones, rows, low)) {
         walls.push({ start: rows.start, end: rows.end, column, contrast: Math.abs(edge) });
@@ -87,6 +84,18 @@ function findWalls({ tones, unit, window }: Plane): Wall[] {
     }
   }
   return walls;
+}
+
+/** The rows on which one column stays above the other. Plain loops, as a photo has thousands. */
+function followWall({ tones, window }: Plane, row: number, high: number, low: number): Span {
+  const faintest = FAINTEST_BORDER / 2;
+  const first = window.start * COLUMNS;
+  const last = window.end * COLUMNS;
+  let above = row * COLUMNS;
+  let below = above;
+  while (above >= first && tones[above + high]! - tones[above + low]! >= faintest) above -= COLUMNS;
+  while (below < last && tones[below + high]! - tones[below + low]! >= faintest) below += COLUMNS;
+  return { start: above / COLUMNS + 1, end: below / COLUMNS };
 }
 
 /** A wall has a plain fill on one side at least, which the many edges in a photo have not. */
