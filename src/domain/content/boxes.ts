@@ -147,22 +147,33 @@ function borderNear(
     if (row <= window.start || row >= window.end - 1) break;
     // Past the first border lies the next box's.
     if (border !== null && away > 0 && Math.abs(row - border) > 1) break;
-    const changeAt = (column: number) =>
-      tones[(row + 1) * COLUMNS + column]! - tones[(row - 1) * COLUMNS + column]!;
-    const change = changeAt(middle);
-    if (Math.abs(change) < sharpest) continue;
-    // The top of a line of text is level too, but not plain on the inside.
-    const insideAt = (column: number) => tones[(row - way) * COLUMNS + column]!;
-    const level = runAround(
-      middle,
-      columns,
-      column =>
-        changeAt(column) * Math.sign(change) >= FAINTEST_BORDER / 2 &&
-        Math.abs(insideAt(column) - insideAt(middle)) <= PLAIN_FILL,
-    );
-    if (lengthOf(level) < LEVEL_SHARE * lengthOf(columns)) continue;
+    const inside = (row - way) * COLUMNS;
+    const outside = (row + way) * COLUMNS;
+    const change = Math.abs(tones[inside + middle]! - tones[outside + middle]!);
+    if (change < sharpest || !isLevel(tones, inside, outside, columns, middle)) continue;
     border = row;
-    sharpest = Math.abs(change);
+    sharpest = change;
   }
   return border;
+}
+
+/** Takes each row's first cell. The top of a line of text is level too, but not plain inside. */
+function isLevel(
+  tones: Uint8Array,
+  inside: number,
+  outside: number,
+  columns: Span,
+  middle: number,
+): boolean {
+  const fill = tones[inside + middle]!;
+  const sign = fill > tones[outside + middle]! ? 1 : -1;
+  let length = 1;
+  for (let way = -1; way <= 1; way += 2) {
+    for (let at = middle + way; at >= columns.start && at < columns.end; at += way, length++) {
+      const tone = tones[inside + at]!;
+      if (tone > fill + PLAIN_FILL || tone < fill - PLAIN_FILL) break;
+      if ((tone - tones[outside + at]!) * sign < FAINTEST_BORDER / 2) break;
+    }
+  }
+  return length >= LEVEL_SHARE * (columns.end - columns.start);
 }
