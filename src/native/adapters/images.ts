@@ -2,6 +2,7 @@ import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, type ImageRef } from 'expo-image-manipulator';
 import type { Images, OpenImage } from '../images';
+import { rethrowPlainly } from './failure';
 import { libraryFileName } from './photos/photos';
 import { renderAndRelease, renderJpeg } from './render-jpeg';
 
@@ -16,7 +17,7 @@ function holdOpen(source: ImageRef): OpenImage {
       if (closed) throw new Error('The image is closed.');
       const rendered = renderJpeg(source, request);
       rendersSettled = Promise.all([rendersSettled, rendered.catch(() => null)]);
-      return rendered;
+      return rendered.catch(rethrowPlainly);
     },
 
     close: () => (closed ??= rendersSettled.then(() => source.release()).catch(() => {})),

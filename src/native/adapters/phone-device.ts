@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import type { Device } from '../device';
 import { calendar } from './calendar/calendar';
 import { DateField } from './date-field';
+import { withPlainFailures } from './failure';
 import { files } from './files';
 import { images } from './images';
 import { lifecycle } from './lifecycle';
@@ -27,14 +28,14 @@ export function createPhoneDevice(): Device {
     lifecycle,
     links,
     storage,
-    files,
-    photos,
+    files: withPlainFailures({ ...files, slices: withPlainFailures(files.slices) }),
+    photos: withPlainFailures(photos),
     images,
     recognizer,
-    calendar,
+    calendar: withPlainFailures(calendar),
     widget,
-    pickers,
-    system,
+    pickers: withPlainFailures(pickers),
+    system: withPlainFailures(system),
     DateField,
   };
 }
