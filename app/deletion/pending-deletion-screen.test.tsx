@@ -3,6 +3,9 @@ import { slice } from '../../test/launch';
 import { launchWithMarked } from '../../test/marked-originals';
 import { renderApp } from '../../test/render-app';
 
+// A wait then counts turns, and so can't run out on a busy machine.
+jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+
 it('offers no Delete, and says neither saved nor unsaved, until the slices are checked', async () => {
   const { app, device, shots } = await launchWithMarked(2);
   await slice(app, shots[0]!);
