@@ -40,3 +40,24 @@ test('a store that cannot be opened says why, writes nothing and can be tried ag
   await press('Try again');
   expect(screen.getByTestId('tab-candidates')).toBeOnTheScreen();
 });
+
+test('a render error gives a recovery screen, which restarts the app', async () => {
+  const device = createFakeDevice();
+  await renderApp(device);
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  // React can't draw an object as text.
+  device.appVersion = {};
+  await press('Settings');
+  logged.mockRestore();
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+  await press('Restart Tearoff');
+  expect(screen.getByTestId('tab-candidates')).toBeOnTheScreen();
+});
+
+test('a build without a summary service says so in Settings', async () => {
+  await renderApp(createFakeDevice());
+  await press('Settings');
+  expect(screen.getByRole('switch', { name: 'Summaries' })).toBeDisabled();
+  expect(screen.getByText('Not available in this version')).toBeOnTheScreen();
+});

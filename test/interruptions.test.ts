@@ -10,9 +10,10 @@ const titlesOf = app =>
 /** Each change, from tasks titled "A B C". */
 const CHANGES = {
   save: { make: (app, { spare }) => slice(app, spare), gives: 'New A B C' },
-  edit: {
-    make: (app, { tasks }) => app.tasks.update(tasks[1].id, { title: 'X', titleEdited: true }),
-    gives: 'A X C',
+  edit: { make: (app, { tasks }) => app.taskEditing.setTitle(tasks[1].id, 'X'), gives: 'A X C' },
+  reorder: {
+    make: (app, { tasks }) => app.taskEditing.move(tasks[2].id, tasks[1].id),
+    gives: 'A C B',
   },
   'delete a task': { make: (app, { tasks }) => app.taskRemoval.remove(tasks[1].id), gives: 'A C' },
   wipe: { make: app => app.wipe(), gives: '' },
