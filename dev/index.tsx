@@ -5,6 +5,7 @@ import { enableScreens } from 'react-native-screens';
 import { Root } from '../app/root';
 import { showDesk } from './panel/desk';
 import { acceptDroppedImages } from './panel/incoming-images';
+import { pressCheckableControlsWithSpace } from './phone/space-key';
 import { startPhone } from './phone/start-phone';
 import { sampleScreenshots } from './samples/samples';
 import './system-ui/system.css';
@@ -25,6 +26,7 @@ async function showApp() {
 
 const wide = matchMedia('(min-width: 700px)');
 acceptDroppedImages();
+pressCheckableControlsWithSpace();
 
 if (wide.matches && !frameElement) {
   showDesk();

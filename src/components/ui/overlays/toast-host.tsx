@@ -21,7 +21,6 @@ function show(notice: Notice): void {
   const isBrief = !notice.action && !notice.isFailure && notice.message.length < 30;
   AccessibilityInfo.announceForAccessibility(notice.message);
   Toast.show({
-    type: 'notice',
     props: notice,
     visibilityTime: isBrief ? GLANCE_MS : READ_AND_ACT_MS,
   });
@@ -83,6 +82,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
     <ToastClearanceContext value={setClearance}>
       {children}
       <Toast
+        type="notice"
         position="bottom"
         bottomOffset={GAP}
         animationConfig={{ type: 'timing', duration }}
