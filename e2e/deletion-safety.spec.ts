@@ -159,7 +159,7 @@ test('2,500 originals go in batches with progress, stopping at the first cancel'
   page,
   phone,
 }) => {
-  await openWithMarked(page, Array(2501).fill({}));
+  const [restored] = await openWithMarked(page, Array(2501).fill({}));
   // A change while the list is covered must not make it draw every row.
   await rows(page).first().click();
   await button(page, 'Slice').waitFor();
@@ -184,5 +184,5 @@ test('2,500 originals go in batches with progress, stopping at the first cancel'
   await answerSystem(page, 'allow');
   await expect(toast(page)).toHaveText('1500 deleted.');
   expect((await phone.deleteRequests()).map(ids => ids.length)).toEqual([1000, 1000, 1000, 500]);
-  expect(await phone.screenshotIds()).toEqual([]);
+  expect(await phone.screenshotIds()).toEqual([restored]);
 });
