@@ -1,7 +1,7 @@
 import { aTask } from '../../test/a-task';
 import { createDateFormats } from './date-formats';
 import { toDate } from './local-time';
-import { briefDue, spelledOut, tallyOf } from './task-due';
+import { briefDue, momentThatMatters, spelledOut, tallyOf } from './task-due';
 
 const NOW = '2027-05-04T09:41';
 const dates = createDateFormats({ locale: 'en-GB', uses24HourClock: true }, () =>
@@ -19,7 +19,10 @@ it.each([
   ['2027-05-11', '11 May', 'calm'],
   [null, '', 'calm'],
 ])('on Tuesday 4 May, shows %s briefly', (dueAt, due, urgency) => {
-  expect(briefDue({ dueAt, status: 'open' }, NOW, dates)).toEqual({ due, urgency });
+  expect(briefDue({ dueAt, status: 'open' }, momentThatMatters({ dueAt }, NOW), dates)).toEqual({
+    due,
+    urgency,
+  });
 });
 
 it('never calls a finished task overdue', () => {

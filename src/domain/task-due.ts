@@ -13,6 +13,12 @@ export function isOverdue({ dueAt, status }: Pick<Task, 'dueAt' | 'status'>, now
   return status === 'open' && dueAt !== null && dueAt < now.slice(0, dueAt.length);
 }
 
+/** Today alone will do unless the task is due today, so most rows needn't follow the minutes. */
+export function momentThatMatters({ dueAt }: Pick<Task, 'dueAt'>, now: LocalTime): LocalTime {
+  const [today = now] = now.split('T');
+  return dueAt?.startsWith(`${today}T`) ? now : today;
+}
+
 /** A due date as short as a list row needs it: "14:30", "Tomorrow", "Sat" or "12 May". */
 export function briefDue(
   task: Pick<Task, 'dueAt' | 'status'>,

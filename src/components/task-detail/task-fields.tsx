@@ -5,6 +5,7 @@ import { useApp } from '@/components/app-context';
 import { Label } from '@/components/ui';
 import { NOTE_LIMIT, type Task, TITLE_LIMIT } from '@/domain/task';
 import { limitEdit } from '@/domain/text-edit';
+import { usePalette } from '@/styles/theme';
 
 const SHOWS_COUNT_FROM = 0.9;
 
@@ -26,6 +27,7 @@ const LOOKS = {
 
 function Field({ control, name, limit, stored, onEdit, ...input }: FieldProps) {
   const { value, onChange, onBlur } = useController({ control, name }).field;
+  const palette = usePalette();
   const [isEditing, setIsEditing] = useState(false);
 
   useEffect(() => {
@@ -42,7 +44,9 @@ function Field({ control, name, limit, stored, onEdit, ...input }: FieldProps) {
     <View>
       <TextInput
         {...input}
-        className={`min-h-11 px-0 text-ink placeholder:text-secondary ${LOOKS[name]}`}
+        // Important, or Tailwind's reset greys the caret of an empty field.
+        className={`min-h-11 px-0 !text-ink ${LOOKS[name]}`}
+        placeholderTextColor={palette.secondary}
         maxFontSizeMultiplier={2}
         multiline
         scrollEnabled={false}

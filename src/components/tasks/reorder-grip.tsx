@@ -1,7 +1,8 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useContext, useRef } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { Icon, Touchable } from '@/components/ui';
+import { IsTouchedContext } from './use-reorder-pan';
 
 const TAP_SLOP = 8;
 
@@ -16,9 +17,11 @@ interface DragStarterProps {
  */
 function DragStarter({ onStart, children }: DragStarterProps) {
   const drag = useReorderableDrag();
+  const isTouched = useContext(IsTouchedContext);
   function start(event: GestureResponderEvent) {
     onStart(event);
-    drag();
+    // A row picked up after the finger has gone would never be put down.
+    if (isTouched?.get()) drag();
     return false;
   }
   return (

@@ -4,7 +4,6 @@ import { Label, Touchable } from '@/components/ui';
 import type { Task } from '@/domain/task';
 import type { MatchedLine } from '@/domain/task-search';
 import { DoneButton } from './done-button';
-import { TaskThumbnail } from './task-thumbnail';
 import type { RunCommand } from './use-task-commands';
 
 interface SearchResultProps extends Partial<MatchedLine> {
@@ -34,24 +33,19 @@ export const SearchResult = memo(function SearchResult(props: SearchResultProps)
       className="mx-4 mb-2 flex-row items-center rounded-card bg-card">
       <DoneButton task={task} run={run} />
       <Touchable
-        className="flex-1 flex-row items-center gap-3 rounded-card py-3 pr-3"
+        className="min-h-[68px] flex-1 justify-center rounded-card py-3 pr-4"
         onPress={() => run('open', task)}>
-        <View className="flex-1">
-          <Label
-            variant="strong"
-            tone={task.status === 'done' ? 'secondary' : 'ink'}
-            numberOfLines={match && !isTitle ? 1 : 2}>
-            {isTitle ? line : task.title}
+        <Label
+          variant="strong"
+          tone={task.status === 'done' ? 'secondary' : 'ink'}
+          numberOfLines={match && !isTitle ? 1 : 2}>
+          {isTitle ? line : task.title}
+        </Label>
+        {!!match && !isTitle && (
+          <Label variant="small" tone="secondary" numberOfLines={2}>
+            {line}
           </Label>
-          {!!match && !isTitle && (
-            <Label variant="small" tone="secondary" numberOfLines={2}>
-              {line}
-            </Label>
-          )}
-        </View>
-        <View className="h-16 w-20 overflow-hidden rounded-xl border border-line bg-chip">
-          <TaskThumbnail thumbUri={task.thumbUri} sliceUri={task.sliceUri} />
-        </View>
+        )}
       </Touchable>
     </View>
   );

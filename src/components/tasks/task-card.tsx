@@ -1,9 +1,11 @@
 import { memo, useRef } from 'react';
 import { type AccessibilityActionEvent, useWindowDimensions, View } from 'react-native';
+import { useApp } from '@/components/app-context';
 import { Label, Touchable } from '@/components/ui';
+import type { LocalTime } from '@/domain/local-time';
 import { thumbnailAspectRatio } from '@/domain/slice-picture';
 import type { Task } from '@/domain/task';
-import type { Urgency } from '@/domain/task-due';
+import { briefDue } from '@/domain/task-due';
 import { DoneButton } from './done-button';
 import { DueChip } from './due-chip';
 import { ReorderGrip } from './reorder-grip';
@@ -17,13 +19,13 @@ const LARGE_TEXT = 1.2;
 interface TaskCardProps {
   task: Task;
   summaryLine: string;
-  due: string;
-  urgency: Urgency;
+  now: LocalTime;
   run: RunCommand;
 }
 
 export const TaskCard = memo(function TaskCard(props: TaskCardProps) {
-  const { task, summaryLine, due, urgency, run } = props;
+  const { task, summaryLine, now, run } = props;
+  const { due, urgency } = briefDue(task, now, useApp().dates);
   const lines = useWindowDimensions().fontScale > LARGE_TEXT ? 2 : 1;
   const spokenDue = due && `${urgency === 'overdue' ? 'overdue since' : 'due'} ${due}`;
   const pictureShape = { aspectRatio: thumbnailAspectRatio(task) };
@@ -44,7 +46,9 @@ export const TaskCard = memo(function TaskCard(props: TaskCardProps) {
       right={{ ...TOGGLES[task.status], onSwipe: () => run('toggle', task) }}
       left={{ title: 'Delete', icon: 'trash-outline', onSwipe: () => run('delete', task) }}
       onSwipingChange={value => (isSwiping.current = value)}>
-      <View testID={`task-${task.id}`} className="select-none rounded-card bg-card">
+      <View
+        testID={`task-${task.id}`}
+        className="select-none rounded-card bg-card [touch-action:pan-y]">
         <Touchable
           aria-label={[task.title, summaryLine, spokenDue].filter(Boolean).join(', ')}
           accessibilityActions={commands.map(({ value, title }) => ({ name: value, label: title }))}

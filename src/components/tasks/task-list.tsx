@@ -1,13 +1,14 @@
-import { useMemo } from 'react';
-import { type ListRenderItemInfo, View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import { type FlatList, type ListRenderItemInfo, View } from 'react-native';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 import { useApp } from '@/components/app-context';
 import type { LocalTime } from '@/domain/local-time';
 import type { Task } from '@/domain/task';
-import { briefDue } from '@/domain/task-due';
+import { momentThatMatters } from '@/domain/task-due';
 import { GUTTER } from '@/styles/theme';
 import { TaskCard } from './task-card';
+import { IsTouchedContext, useReorderPan } from './use-reorder-pan';
 import { useSummaryLines } from './use-summary-lines';
 import { useTaskCommands } from './use-task-commands';
 
@@ -25,11 +26,12 @@ const SLOTS = Array.from({ length: 8 }, (_, place) => ({
 const idOf = (task: Task) => task.id;
 
 export function TaskList({ tasks, now }: { tasks: Task[]; now: LocalTime }) {
-  const { device, dates, taskEditing } = useApp();
+  const { device, taskEditing } = useApp();
   const run = useTaskCommands();
   const summaryLineOf = useSummaryLines();
-  // Leaves sideways movement to the rows' swipes.
-  const pan = useMemo(() => Gesture.Pan().activeOffsetY([-5, 5]).failOffsetX([-10, 10]), []);
+  const { pan, isTouched } = useReorderPan();
+  const list = useRef<FlatList<Task>>(null);
+  useScrollToTop(list);
 
   function reorder({ from, to }: ReorderableListReorderEvent) {
     const [moved, target] = [tasks[from], tasks[to]];
@@ -43,23 +45,26 @@ export function TaskList({ tasks, now }: { tasks: Task[]; now: LocalTime }) {
       <TaskCard
         task={item}
         summaryLine={summaryLineOf(item)}
-        {...briefDue(item, now, dates)}
+        now={momentThatMatters(item, now)}
         run={run}
       />
     </View>
   );
 
   return (
-    <ReorderableList
-      testID="tasks-list"
-      data={tasks}
-      keyExtractor={idOf}
-      renderItem={renderCard}
-      onReorder={reorder}
-      panGesture={pan}
-      initialNumToRender={6}
-      maxToRenderPerBatch={3}
-      windowSize={5}
-    />
+    <IsTouchedContext value={isTouched}>
+      <ReorderableList
+        ref={list}
+        testID="tasks-list"
+        data={tasks}
+        keyExtractor={idOf}
+        renderItem={renderCard}
+        onReorder={reorder}
+        panGesture={pan}
+        initialNumToRender={4}
+        maxToRenderPerBatch={3}
+        windowSize={4}
+      />
+    </IsTouchedContext>
   );
 }

@@ -1,15 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState } from 'react';
-import { BackHandler, Keyboard, TextInput, View } from 'react-native';
-import { EmptyMessage, Icon, Label, TextButton } from '@/components/ui';
+import { useCallback, useDeferredValue, useState } from 'react';
+import { BackHandler, TextInput, View } from 'react-native';
+import { Icon, TextButton } from '@/components/ui';
 import type { Task } from '@/domain/task';
-import { matchedLine, searchTasks, searchWords } from '@/domain/task-search';
-import { SearchResult } from './search-result';
-import { useTaskCommands } from './use-task-commands';
+import { usePalette } from '@/styles/theme';
+import { SearchResults } from './search-results';
 
 const QUERY_LIMIT = 200;
-const STAY_AT_TOP = { disabled: true };
 
 interface TaskSearchProps {
   open: Task[];
@@ -19,16 +16,10 @@ interface TaskSearchProps {
 
 /** Searches both lists at once, and puts the open tasks first. */
 export function TaskSearch({ open, done, onClose }: TaskSearchProps) {
-  const run = useTaskCommands();
-  const list = useRef<FlashListRef<Task>>(null);
+  const palette = usePalette();
   const [query, setQuery] = useState('');
-
-  const { words, results, tally } = useMemo(() => {
-    const words = searchWords(query);
-    const [inOpen, inDone] = [searchTasks(open, words), searchTasks(done, words)];
-    const tally = `${inOpen.length} open · ${inDone.length} done`;
-    return { words, results: inOpen.concat(inDone), tally };
-  }, [open, done, query]);
+  // The letter shows first, and results that the next letter overtakes are never drawn.
+  const searchedQuery = useDeferredValue(query);
 
   useFocusEffect(
     useCallback(() => {
@@ -40,11 +31,6 @@ export function TaskSearch({ open, done, onClose }: TaskSearchProps) {
     }, [onClose]),
   );
 
-  function search(text: string) {
-    setQuery(text);
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }
-
   return (
     <>
       <View className="flex-row items-center gap-1 pl-4 pr-2">
@@ -53,10 +39,11 @@ export function TaskSearch({ open, done, onClose }: TaskSearchProps) {
             role="searchbox"
             aria-label="Search tasks"
             placeholder="Title, note or text"
-            className="min-h-11 rounded-full border border-line bg-card py-2 pl-10 pr-4 text-[16px] text-ink placeholder:text-secondary"
+            className="min-h-11 rounded-full border border-line bg-card py-2 pl-10 pr-4 text-[16px] !text-ink"
+            placeholderTextColor={palette.secondary}
             maxFontSizeMultiplier={1.5}
             value={query}
-            onChangeText={search}
+            onChangeText={setQuery}
             maxLength={QUERY_LIMIT}
             autoFocus
             autoCapitalize="none"
@@ -70,26 +57,7 @@ export function TaskSearch({ open, done, onClose }: TaskSearchProps) {
         </View>
         <TextButton title="Cancel" onPress={onClose} />
       </View>
-      <Label aria-live="polite" variant="smallStrong" tone="secondary" className="px-4 py-2.5">
-        {words.length > 0 ? `Found ${tally}` : 'All tasks, open and done'}
-      </Label>
-      <FlashList
-        ref={list}
-        data={results}
-        keyExtractor={task => task.id}
-        renderItem={({ item }) => (
-          <SearchResult task={item} run={run} {...matchedLine(item, words)} />
-        )}
-        ListEmptyComponent={
-          <EmptyMessage
-            icon="search-outline"
-            message={`No task has “${query.trim()}” in its title, note or text.`}
-          />
-        }
-        maintainVisibleContentPosition={STAY_AT_TOP}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
-      />
+      <SearchResults open={open} done={done} query={searchedQuery} />
     </>
   );
 }

@@ -6,14 +6,14 @@ import { Icon } from '@/components/ui';
 import type { Task } from '@/domain/task';
 
 /** Fills its parent with the top of a slice. */
-export const TaskThumbnail = memo(function TaskThumbnail(
-  files: Pick<Task, 'thumbUri' | 'sliceUri'>,
-) {
-  const name = files.thumbUri ?? files.sliceUri;
-  const uri = useApp().device.files.slices.uriOf(name);
-  const [missingName, setMissingName] = useState<string | null>(null);
+export const TaskThumbnail = memo(function TaskThumbnail({
+  thumbUri,
+  sliceUri,
+}: Pick<Task, 'thumbUri' | 'sliceUri'>) {
+  const uri = useApp().device.files.slices.uriOf(thumbUri ?? sliceUri);
+  const [isLost, setIsLost] = useState(false);
 
-  if (missingName === name) {
+  if (isLost) {
     return (
       <View className="flex-1 items-center justify-center">
         <Icon name="image-outline" tone="secondary" />
@@ -26,13 +26,11 @@ export const TaskThumbnail = memo(function TaskThumbnail(
       accessibilityLabel=""
       style={StyleSheet.absoluteFill}
       // Covering with a whole slice would decode it at its full height.
-      contentFit={files.thumbUri ? 'cover' : 'contain'}
-      contentPosition={files.thumbUri ? 'top left' : 'center'}
+      contentFit={thumbUri ? 'cover' : 'contain'}
       cachePolicy="memory"
-      recyclingKey={name}
       enforceEarlyResizing
       draggable={false}
-      onError={() => setMissingName(name)}
+      onError={() => setIsLost(true)}
     />
   );
 });

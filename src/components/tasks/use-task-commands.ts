@@ -52,7 +52,10 @@ export function useTaskCommands(): RunCommand {
       device.system.haptic('press');
       const targets = targetsOf(task);
       const moves = MOVES.filter(item => targets[item.value]);
-      const command = await overlays.choose({ title: task.title, items: commandsFor(task, moves) });
+      const command = await overlays.choose({
+        title: quotedTitle(task),
+        items: commandsFor(task, moves),
+      });
       if (command) run(command, task);
     }
 

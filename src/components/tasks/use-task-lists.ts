@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useApp } from '@/components/app-context';
+import type { Task } from '@/domain/task';
 import { foldedTextOf } from '@/domain/task-search';
 import { inBatches, yieldToScreen } from '@/domain/turns';
 
@@ -26,11 +27,9 @@ export function useTaskLists() {
   }, [tasks, lifetime, state.loaded]);
 
   return useMemo(() => {
-    const sorted = tasks.sorted(state);
-    return {
-      loaded: state.loaded,
-      open: sorted.filter(task => task.status === 'open'),
-      done: sorted.filter(task => task.status === 'done'),
-    };
+    const open: Task[] = [];
+    const done: Task[] = [];
+    for (const task of tasks.sorted(state)) (task.status === 'open' ? open : done).push(task);
+    return { loaded: state.loaded, open, done };
   }, [tasks, state]);
 }
