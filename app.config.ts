@@ -117,6 +117,7 @@ const config: ExpoConfig = {
     './plugins/with-bundled-text-model.ts',
     './plugins/with-large-store.ts',
     './plugins/with-offline-release.ts',
+    './plugins/with-private-widget.ts',
   ],
 };
 

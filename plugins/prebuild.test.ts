@@ -137,6 +137,21 @@ describe('Android', () => {
     );
   });
 
+  test("serves the widget's picture through our provider, in place of the library's open one", () => {
+    const library = read(
+      'node_modules/react-native-android-widget/android/src/main/AndroidManifest.xml',
+    );
+    const [authority] = library.match(/android:authorities=".+?"/);
+
+    expect(captures(manifest(), /<provider android:name=(.+?)\/>/g)).toEqual([
+      `"app.tearoff.widget.WidgetPictureProvider" ${authority} android:exported="true"`,
+      '"com.reactnativeandroidwidget.RNWidgetImageProvider" tools:node="remove"',
+    ]);
+    expect(read(`${MAIN}/java/app/tearoff/widget/WidgetPictureProvider.java`)).toMatch(
+      'getCallingPackage',
+    );
+  });
+
   test('opens its links, is backed up and takes no updates over the air', () => {
     expect(manifest()).toContain('<data android:scheme="tearoff"/>');
     expect(manifest()).toContain('android:allowBackup="true"');
