@@ -131,6 +131,8 @@ test('an image that cannot be opened says why, and nothing changes', async ({ pa
   await page.getByTestId(`candidate-${inCloud}`).click();
   await expect(page.getByText(/go online and try again/)).toBeVisible();
   await expectAccessible(page);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expectAccessible(page);
   await phone.setOnline(true);
   await button(page, 'Retry').click();
   await slicerReady(page);

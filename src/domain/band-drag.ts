@@ -57,7 +57,7 @@ export function draggedBand(layout: PictureLayout, start: DragStart, travel: num
 }
 
 /**
- * Points a millisecond to scroll by, for a finger that went from one height in the frame to another.
+ * Points a millisecond to scroll by, for a finger that went between two heights in the frame.
  * Taking hold of something near an end scrolls nothing until the finger heads for that end.
  */
 export function autoScrollSpeed(frameHeight: number, from: number, to: number): number {

@@ -2,7 +2,7 @@ import type { Band, Size } from './geometry';
 
 // Drags call these rules on the UI thread, where a worklet can only use those defined above it.
 
-export const MIN_BAND_HEIGHT = 48;
+const MIN_BAND_HEIGHT = 48;
 
 export type BandEdge = keyof Band;
 

@@ -4,7 +4,7 @@ export const TILE_ROWS = 2048;
 /** Every phone's graphics chip takes a texture of this side. */
 const LARGEST_TEXTURE = 4096;
 
-/** A sharp copy is for reading. A rough one fills the overview, and stands in during a fast scroll. */
+/** A sharp copy is for reading. A rough one fills the overview, and gaps in a fast scroll. */
 export type TileGrade = 'sharp' | 'rough';
 
 const WIDEST = { sharp: 2048, rough: 128 };

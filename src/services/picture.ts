@@ -5,7 +5,7 @@ import { createTileMaker } from './tile-maker';
 
 export type Picture = ReturnType<typeof createPicture>;
 
-/** A decoded image with all that is made from it for the screen: tiles, and a map of its content. */
+/** A decoded image with what is made from it for the screen: tiles, and a map of its content. */
 export function createPicture(source: OpenImage, files: Files) {
   let urgentWork: Promise<unknown> = Promise.resolve();
   const patient: OpenImage = {

@@ -38,6 +38,7 @@ test('the band opens on the likeliest block, and moves to a free one for another
 
 test.each([
   ['a finger on it', editor => editor.hold('move')],
+  ['a save, which may yet fail', editor => editor.commit({ suggestNext: true })],
   ['focus on a grip', editor => editor.touchEdge('top')],
   ['a nudge there and back', editor => [1, -1].forEach(rows => editor.nudge(rows))],
 ])('late analysis never moves the band after %s', async (_, touch) => {

@@ -92,10 +92,10 @@ export function createBandEditor(
 
     /** Puts the band on the likeliest block that isn't `taken`, unless the user has touched it. */
     async suggest(inView: () => Band, taken: readonly Band[]): Promise<void> {
-      const before = inView();
+      const [before, actionsBefore] = [inView(), actions];
       const searched = spansScreens(size) ? before : wholeOf(size);
       await content.read(searched);
-      if (!suggestsAs) return;
+      if (!suggestsAs || actions !== actionsBefore) return;
       const view = inView();
       // Someone who has scrolled meanwhile is not taken anywhere else.
       const best = view.top === before.top ? content.likelyBlock(searched, taken) : null;

@@ -2,7 +2,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import type { Band } from '@/domain/geometry';
 import type { PictureLayout } from '@/domain/picture-layout';
 
-/** A see-through colour is drawn straight on. `opacity` could need a layer as tall as the picture. */
+/** A see-through colour, since `opacity` could need a layer as tall as the picture. */
 const DIM = {
   position: 'absolute',
   alignSelf: 'center',

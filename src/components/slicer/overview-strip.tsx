@@ -16,7 +16,7 @@ const TALLEST = 300;
 const THINNEST_MARK = 3;
 const ACROSS = { position: 'absolute', left: 0, right: 0 } as const;
 
-/** Where rows lie on the strip. On a long image a band can be under a point, so marks are thickened. */
+/** Where rows lie on the strip. A band can be under a point there, so marks are thickened. */
 function markOver(rows: Band, scale: number) {
   'worklet';
   const height = Math.max(heightOf(rows) * scale, THINNEST_MARK);

@@ -5,7 +5,7 @@ import type { Afterwards, Saving } from './use-saving';
 import type { Slicing } from './use-slicing';
 
 const MARK_ORIGINAL = 'Mark original for deletion after saving';
-/** On a narrower screen, full-size buttons would wrap their titles and take room from the picture. */
+/** On a narrower screen, full-size buttons would wrap and take room from the picture. */
 const ROOMY_WIDTH = 360;
 
 interface SlicerControlsProps {

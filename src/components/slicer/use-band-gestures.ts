@@ -25,10 +25,10 @@ interface Drag extends DragStart {
   screenY: number;
 }
 
-/** Moves, resizes and draws the band on the UI thread. The editor hears of the start and the end. */
+/** Moves, resizes and draws the band on the UI thread. The editor hears of start and end. */
 export function useBandGestures(slicing: Slicing | null, viewport: Viewport) {
   const drag = useSharedValue<Drag | null>(null);
-  /** How far the finger has gone down the screen. Null until it is surely no tap, and afterwards. */
+  /** How far the finger has gone down the screen. Null unless it is surely dragging. */
   const travel = useSharedValue<number | null>(null);
 
   // Leaving in the middle of a drag would keep its frame loop running.

@@ -8,7 +8,7 @@ import { overRows } from './picture-part';
 /** As a hex alpha: light enough to read through. */
 const SHADE = '2E';
 
-/** Shades the parts of a picture that are saved as slices. The tag sits where text seldom reaches. */
+/** Shades the parts of a picture that are saved as slices. */
 export function SavedBands({ bands, layout }: { bands: readonly Band[]; layout: PictureLayout }) {
   const shade = { backgroundColor: usePalette().accent + SHADE, marginTop: layout.margin };
   return bands.map((band, index) => (
@@ -18,7 +18,7 @@ export function SavedBands({ bands, layout }: { bands: readonly Band[]; layout: 
       pointerEvents="none"
       className="items-end justify-end border-y-2 border-accent"
       style={{ ...overRows(band, layout.scale), ...shade }}>
-      <View className="flex-row items-center gap-0.5 rounded-tl-lg bg-accent px-1.5 pt-0.5">
+      <View className="mr-12 flex-row items-center gap-0.5 rounded-t-lg bg-accent px-1.5 pt-0.5">
         <Icon name="checkmark" size={12} tone="on-fill" />
         <Label variant="tag" tone="on-fill" maxFontSizeMultiplier={1.2}>
           Saved

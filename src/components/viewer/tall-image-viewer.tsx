@@ -68,7 +68,7 @@ interface TallImageViewerProps extends ViewerOptions {
   size?: Size;
 }
 
-/** Fills its parent with an image of any height. While another screen covers it, it holds no pixels. */
+/** Fills its parent with an image of any height. Covered by another screen, it lets it go. */
 export function TallImageViewer({ uri, size, ...options }: TallImageViewerProps) {
   const state = usePicture(uri, size, useIsFocused());
   return (

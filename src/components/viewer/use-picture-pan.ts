@@ -11,7 +11,7 @@ import type { Viewport } from './use-viewport';
 
 /** A scroll view claims a drag after 8 to 10 points. These fall on either side of that. */
 const SLOP = { beforeScrollView: 4, afterScrollView: 12 };
-/** A coasting picture that is this far from where it was put has been scrolled by something else. */
+/** A coasting picture this far from where it was put has been scrolled by something else. */
 const STRAY = 2;
 
 /**
