@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import type { Band } from './geometry';
 import { localTimeSchema } from './local-time';
+import type { FileIdentity } from './screenshot';
 
 export const TITLE_LIMIT = 120;
 export const NOTE_LIMIT = 2000;
@@ -39,6 +41,8 @@ export const taskSchema = z.object({
   sortIndex: z.number(),
   createdAt: z.number(),
   doneAt: z.number().nullable(),
+  /** Rebuilt from a slice file whose record was lost. */
+  recovered: z.literal(true).optional(),
 });
 
 export type Task = z.infer<typeof taskSchema>;
@@ -76,4 +80,21 @@ export function newTask(origin: TaskOrigin): Task {
     status: 'open',
     doneAt: null,
   };
+}
+
+/** A recovered task that the user hasn't touched, so that its real record can take its place. */
+export function isBareRecovery(task: Task): boolean {
+  const { recovered, titleEdited, note, summary, dueAt, calendarEventId, doneAt } = task;
+  return !!recovered && ![titleEdited, note, summary, dueAt, calendarEventId, doneAt].some(Boolean);
+}
+
+export function bandOf({ sliceTop, sliceBottom }: Task): Band {
+  return { top: sliceTop, bottom: sliceBottom };
+}
+
+export type TaskSource = Pick<Task, 'sourceAssetId' | 'sourceFileName'>;
+
+/** Null for a task from the picker, or a recovered one. */
+export function sourceOf({ sourceAssetId, sourceFileName }: TaskSource): FileIdentity | null {
+  return sourceAssetId === null ? null : { assetId: sourceAssetId, fileName: sourceFileName ?? '' };
 }

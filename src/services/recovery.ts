@@ -53,7 +53,7 @@ export function createRecovery({ device, tasks, removals, dates, withSlices }: C
   async function recover(ids: string[], fileNames: Set<string>): Promise<void> {
     const rebuilt: Task[] = [];
     for (const id of ids.filter(isOrphan)) rebuilt.push(...(await rebuild(id, fileNames)));
-    tasks.put(rebuilt);
+    tasks.put(rebuilt.map(task => ({ ...task, recovered: true })));
     report.setState(({ recovered }) => ({ recovered: recovered + rebuilt.length }));
   }
 

@@ -13,6 +13,8 @@ export function createTaskRemoval({ device, disk, tasks, removals, withSlices }:
     } catch {
       return;
     }
+    // A value that can't be read today may bring the task back tomorrow.
+    if (disk.hasUnreadable()) return;
     removals.update({ taskIds: begun().filter(other => other !== id) });
   }
 

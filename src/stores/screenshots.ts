@@ -3,7 +3,6 @@ import type { Disk } from './persistence/disk';
 import { type CollectionState, createStoredCollection } from './persistence/stored-collection';
 
 export type ScreenshotsState = CollectionState<Screenshot>;
-export type ScreenshotsStore = ReturnType<typeof createScreenshotsStore>;
 
 export function createScreenshotsStore(disk: Disk) {
   return createStoredCollection(disk, {
@@ -13,6 +12,7 @@ export function createScreenshotsStore(disk: Disk) {
     shardsPerRead: 64,
     schema: screenshotSchema,
     idOf: shot => shot.assetId,
+    isPlaceholder: shot => shot.status === 'new',
     compare: (one, other) =>
       other.createdAt - one.createdAt || (one.assetId < other.assetId ? 1 : -1),
   });

@@ -1,12 +1,11 @@
 import type { FileIdentity } from '@/domain/screenshot';
-import { type Task, taskSchema } from '@/domain/task';
+import { isBareRecovery, type Task, taskSchema } from '@/domain/task';
 import { compareTasks } from '@/domain/task-order';
 import { derived } from './derived';
 import type { Disk } from './persistence/disk';
 import { type CollectionState, createStoredCollection } from './persistence/stored-collection';
 
 export type TasksState = CollectionState<Task>;
-export type TasksStore = ReturnType<typeof createTasksStore>;
 
 export function createTasksStore(disk: Disk) {
   const tasks = createStoredCollection(disk, {
@@ -16,6 +15,7 @@ export function createTasksStore(disk: Disk) {
     schema: taskSchema,
     idOf: task => task.id,
     compare: compareTasks,
+    isPlaceholder: isBareRecovery,
   });
 
   return {

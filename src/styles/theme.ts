@@ -5,7 +5,6 @@ export type Palette = typeof palettes.light;
 export type ColorName = keyof Palette;
 
 export const GUTTER = 16;
-export const TOUCH_TARGET = 44;
 
 /** For components that can't take a class: icons, animated views and other libraries' views. */
 export function usePalette(): Palette {

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { causeOf } from '@/domain/failure';
+import { parseJson } from '@/domain/json';
 import { takeTurns } from '@/domain/turns';
 import type { Device } from '@/native/device';
 import { damagedKey, FORMAT_KEY, FORMAT_VERSION, spareKey } from './keys';
@@ -15,8 +16,8 @@ interface DiskHealth {
 
 /** How a store's contents go to and from its keys. */
 export interface Codec {
-  /** Takes in what is valid, and says whether that was all of it. */
-  take(json: unknown, key: string): boolean;
+  /** Takes in what is valid, and gives back the rest. */
+  take(json: unknown, key: string): { rejected: unknown[] | 'all' };
   give(key: string): unknown;
 }
 
@@ -46,9 +47,8 @@ export function createDisk({ storage, now }: Pick<Device, 'storage' | 'now'>) {
     return 'opened';
   }
 
-  /** Spares come first, so that a key that can be read again has the last word. */
   function withSpares(key: string): string[] {
-    return keysAtLaunch.has(key) ? [...withSpares(spareKey(key)), key] : [];
+    return keysAtLaunch.has(key) ? [key, ...withSpares(spareKey(key))] : [];
   }
 
   function writableKey(key: string): string {
@@ -58,18 +58,24 @@ export function createDisk({ storage, now }: Pick<Device, 'storage' | 'now'>) {
   async function load(keys: string[], codec: Codec): Promise<void> {
     const { texts, failed } = await readValues(storage, keys.flatMap(withSpares));
     failed.forEach(key => unreadable.add(key));
-    if (failed.length > 0) health.setState({ foundDamage: true });
 
     for (const key of keys) {
-      for (const source of withSpares(key)) {
+      const sources = withSpares(key);
+      const isMerge = sources.filter(source => texts.has(source)).length > 1;
+      // Once it has a spare, the user has been told.
+      let isDamaged = unreadable.has(sources.at(-1) ?? key);
+
+      for (const source of sources) {
         const text = texts.get(source);
         if (text === undefined) continue;
-        const isWhole = codec.take(parseJson(text), key);
-        if (isWhole && source === writableKey(key)) continue;
-        if (!isWhole) health.setState({ foundDamage: true });
-        prerequisites.set(damagedKey(source, now()), text);
-        save(key, codec);
+        const { rejected } = codec.take(parseJson(text), key);
+        if (rejected.length === 0 && !isMerge) continue;
+        isDamaged ||= rejected.length > 0;
+        const keptAside = isMerge || rejected === 'all' ? text : JSON.stringify(rejected);
+        prerequisites.set(damagedKey(source, now()), keptAside);
       }
+      if (isDamaged) health.setState({ foundDamage: true });
+      if (isDamaged || isMerge) save(key, codec);
     }
   }
 
@@ -127,14 +133,7 @@ export function createDisk({ storage, now }: Pick<Device, 'storage' | 'now'>) {
   }
 
   const hadKey = (key: string) => keysAtLaunch.has(key);
+  const hasUnreadable = () => unreadable.size > 0;
 
-  return { health, open, hadKey, load, save, flush, flushInBackground, close };
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
+  return { health, open, hadKey, hasUnreadable, load, save, flush, flushInBackground, close };
 }

@@ -55,7 +55,7 @@ test('a damaged record costs only itself, and its text is kept aside', async () 
   const app = await launch(device);
   expect([...app.tasks.getState().byId.values()]).toEqual(tasks);
   expect(app.disk.health.getState().foundDamage).toBe(true);
-  expect(keptAside(device)).toEqual([damaged]);
+  expect(keptAside(device)).toEqual(['[{"id":"broken","title":7},null]']);
   expect((await launch(device)).disk.health.getState().foundDamage).toBe(false);
 });
 
@@ -74,25 +74,32 @@ test('a damaged value is not replaced until its copy is stored', async () => {
   expect((await launch(device)).settings.getState().importDays).toBe(7);
 });
 
-test('an unreadable value is never written over, and counts again once it can be read', async () => {
-  const { device, app: first, tasks } = await launchWithTasks(5);
-  const { id } = tasks[0];
-  first.tasks.update(id, { note: 'Original note' });
-  await first.stop();
-  const key = keyHolding(device, id);
-  const original = device.storage.values.get(key);
-  device.storage.unreadable.add(key);
+test.each([
+  ['nothing', () => {}, 'Original note'],
+  ['an edit', (app, id) => app.taskEditing.setNote(id, 'Typed meanwhile'), 'Typed meanwhile'],
+  ['a deletion', (app, id) => app.taskRemoval.remove(id), undefined],
+])(
+  'an unreadable value is never written over, and is merged with %s once it can be read',
+  async (_, act, note) => {
+    const { device, app: first, tasks } = await launchWithTasks(5);
+    const { id } = tasks[0];
+    first.taskEditing.setNote(id, 'Original note');
+    await first.stop();
+    const key = keyHolding(device, id);
+    const original = device.storage.values.get(key);
+    device.storage.unreadable.add(key);
 
-  const second = await launch(device);
-  expect(second.disk.health.getState().foundDamage).toBe(true);
-  expect(second.tasks.getState().byId.size).toBe(5);
-  second.tasks.update(id, { note: 'Written meanwhile' });
-  await second.stop();
-  expect(device.storage.values.get(key)).toBe(original);
-  expect((await launch(device)).tasks.get(id).note).toBe('Written meanwhile');
+    const second = await launch(device);
+    expect(second.disk.health.getState().foundDamage).toBe(true);
+    expect(second.tasks.getState().byId.size).toBe(5);
+    await act(second, id);
+    await second.stop();
+    expect(device.storage.values.get(key)).toBe(original);
+    expect((await launch(device)).disk.health.getState().foundDamage).toBe(false);
 
-  device.storage.unreadable.clear();
-  expect((await launch(device)).tasks.get(id).note).toBe('Original note');
-  expect(keptAside(device)).toEqual([expect.stringContaining('Written meanwhile')]);
-  expect(device.storage.values.has(`${key}+`)).toBe(false);
-});
+    device.storage.unreadable.clear();
+    expect((await launch(device)).tasks.get(id)?.note).toBe(note);
+    expect(keptAside(device)).toContain(original);
+    expect(device.storage.values.has(`${key}+`)).toBe(false);
+  },
+);

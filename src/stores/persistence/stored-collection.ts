@@ -19,6 +19,8 @@ interface CollectionOptions<Item> {
   schema: ZodType<Item>;
   idOf(item: Item): string;
   compare(one: Item, other: Item): number;
+  /** A record that holds nothing of the user's gives way when the one it stood in for turns up. */
+  isPlaceholder(item: Item): boolean;
 }
 
 /**
@@ -26,7 +28,7 @@ interface CollectionOptions<Item> {
  * rewrites all small ones together, so neither one key nor one key per record would last.
  */
 export function createStoredCollection<Item>(disk: Disk, options: CollectionOptions<Item>) {
-  const { name, shardCount, shardsPerRead, schema, idOf, compare } = options;
+  const { name, shardCount, shardsPerRead, schema, idOf, compare, isPlaceholder } = options;
   const { setState, ...store } = createStore<CollectionState<Item>>(() => ({
     loaded: false,
     byId: new Map(),
@@ -44,14 +46,17 @@ export function createStoredCollection<Item>(disk: Disk, options: CollectionOpti
 
   const codec: Codec = {
     take(json, key) {
-      if (!Array.isArray(json)) return false;
+      if (!Array.isArray(json)) return { rejected: 'all' };
       const shard = shardAt(key);
-      const valid = json.flatMap(record => schema.safeParse(record).data ?? []);
-      for (const item of valid) {
+      const rejected: unknown[] = [];
+      for (const record of json) {
+        const { success, data: item } = schema.safeParse(record);
+        if (!success) rejected.push(record);
+        if (!success || (shard.has(idOf(item)) && isPlaceholder(item))) continue;
         shard.set(idOf(item), item);
         loadedFrom.set(idOf(item), key);
       }
-      return valid.length === json.length;
+      return { rejected };
     },
     give: key => [...shardAt(key).values()],
   };

@@ -17,7 +17,7 @@ export function createStoredObject<State extends object>(
     take(json) {
       const { success, data } = schema.safeParse(json);
       if (success) setState(data);
-      return success;
+      return { rejected: success ? [] : 'all' };
     },
     give: () => store.getState(),
   };
