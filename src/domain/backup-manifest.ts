@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { sliceFileName, taskIdOfSlice, thumbnailFileName } from './slice-files';
-import { type Task, taskSchema } from './task';
+import {
+  NOTE_LIMIT,
+  RECOGNIZED_TEXT_LIMIT,
+  SUMMARY_LIMIT,
+  type Task,
+  taskSchema,
+  TITLE_LIMIT,
+} from './task';
 
 export const BACKUP_FORMAT = 1;
 export const MANIFEST_PATH = 'tearoff-backup.json';
@@ -10,8 +17,15 @@ export const MAX_BACKUP_BYTES = 4e9;
 export const MAX_BACKUP_TASKS = 30_000;
 export const BACKUP_LIMITS = '4 GB and 30,000 tasks';
 
+const withinLimits = taskSchema.extend({
+  title: z.string().max(TITLE_LIMIT),
+  note: z.string().max(NOTE_LIMIT),
+  ocrText: z.string().max(RECOGNIZED_TEXT_LIMIT).nullable(),
+  summary: z.string().max(SUMMARY_LIMIT).nullable(),
+});
+
 /** A task names only its own files, so a backup can't replace another task's slice. */
-const backedUpTask = taskSchema.refine(
+const backedUpTask = withinLimits.refine(
   ({ id, sliceUri, thumbUri }) =>
     taskIdOfSlice(sliceUri) === id && (thumbUri === null || thumbUri === thumbnailFileName(id)),
 );

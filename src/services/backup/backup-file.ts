@@ -9,6 +9,7 @@ import {
   MAX_BACKUP_TASKS,
   pathInBackup,
 } from '@/domain/backup-manifest';
+import { parseJson } from '@/domain/json';
 import type { FileReader } from '@/native/files';
 import { readZipIndex, type ZipEntry } from './zip-reader';
 
@@ -28,21 +29,12 @@ export async function openBackupFile(file: FileReader, name: string) {
     return entry.read().catch(refuseAsDamaged);
   }
 
-  function parseJson(bytes: Uint8Array): unknown {
-    try {
-      return JSON.parse(strFromU8(bytes));
-    } catch {
-      return refuseAsDamaged();
-    }
-  }
-
   if (file.size > MAX_BACKUP_BYTES) refuseAsTooLarge();
   const entries =
     (await readZipIndex(file, MAX_ENTRY_BYTES).catch(refuseAsDamaged)) ??
     refuse("isn't a zip file, or is incomplete");
-  const json = parseJson(
-    await read(entries.get(MANIFEST_PATH) ?? refuse("isn't a Tearoff backup")),
-  );
+  const manifest = entries.get(MANIFEST_PATH) ?? refuse("isn't a Tearoff backup");
+  const json = parseJson(strFromU8(await read(manifest)));
 
   const { format } = manifestHeaderSchema.safeParse(json).data ?? refuseAsDamaged();
   if (format > BACKUP_FORMAT) refuse('is from a newer version of Tearoff');

@@ -2,11 +2,9 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 import { createFakeDevice } from '../../../test/fake-device';
 import { launch, launchWithTasks } from '../../../test/launch';
 
-const ignoreProgress = () => {};
-
 async function exportFrom(app) {
   const share = jest.spyOn(app.device.system, 'share');
-  await app.backup.share(ignoreProgress);
+  await app.backup.share();
   expect(share).toHaveBeenLastCalledWith('file:///cache/tearoff-2027-05-04.zip', 'application/zip');
   return app.device.files.read(share.mock.lastCall[0]);
 }
@@ -14,7 +12,7 @@ async function exportFrom(app) {
 function importInto(app, bytes) {
   const uri = app.device.files.addTemporary('picked', bytes);
   app.device.pickers.pickFile = async () => ({ uri, name: 'mine.zip' });
-  return app.backup.pickAndImport(ignoreProgress);
+  return app.backup.pickAndImport();
 }
 
 const zipOf = manifest => zipSync({ 'tearoff-backup.json': strToU8(JSON.stringify(manifest)) });
@@ -55,10 +53,27 @@ test('an import adds lost tasks and files, and overwrites nothing', async () => 
   const expected = new Map(device.files.kept);
   await app.taskRemoval.remove(tasks[1].id);
   device.files.kept.delete(tasks[2].sliceUri);
+  device.files.kept.set(tasks[2].thumbUri, new Uint8Array());
 
   expect(await importInto(app, backup)).toEqual({ added: 1, alreadyHere: 3 });
   expect(app.tasks.get(tasks[0].id).note).toBe('Newer');
   expect(device.files.kept).toEqual(expected);
+});
+
+test('after the store came back empty, an import gives recovered tasks their records back', async () => {
+  const { app, device, tasks } = await launchWithTasks(2);
+  tasks.forEach(task => app.taskEditing.setNote(task.id, 'From the backup'));
+  const backup = await exportFrom(app);
+  await app.stop();
+  device.storage.values.clear();
+
+  const recovered = await launch(device);
+  recovered.taskEditing.setNote(tasks[1].id, 'Typed since');
+  expect(await importInto(recovered, backup)).toEqual({ added: 1, alreadyHere: 1 });
+  expect(tasks.map(task => recovered.tasks.get(task.id).note)).toEqual([
+    'From the backup',
+    'Typed since',
+  ]);
 });
 
 function withLastSliceAltered(backup) {
@@ -74,6 +89,7 @@ test.each([
   ["isn't a Tearoff backup", () => zipSync({ 'holiday.jpg': strToU8('sun') })],
   ['is from a newer version of Tearoff', () => zipOf({ format: 2 })],
   ['is damaged', withLastSliceAltered],
+  ['is damaged', (_, task) => zipOf({ format: 1, tasks: [{ ...task, note: 'n'.repeat(2001) }] })],
   ['is damaged', backup => backup.slice(40)],
   ['is damaged', (_, task) => zipOf({ format: 1, tasks: [task, task] })],
   ['is damaged', (_, task) => zipOf({ format: 1, tasks: [{ ...task, sliceUri: '../a-b.jpg' }] })],

@@ -1,8 +1,9 @@
 import { fileNamesOf } from '@/domain/backup-manifest';
 import { withoutPendingSummary } from '@/domain/summary';
-import type { Task } from '@/domain/task';
+import { isBareRecovery, type Task } from '@/domain/task';
 import type { PickedFile } from '@/native/pickers';
 import type { Core } from '../core';
+import { isIntact } from '../slice-storage';
 import { openBackupFile } from './backup-file';
 import { forEachFile, type OnProgress } from './progress';
 
@@ -21,6 +22,11 @@ export async function importBackup(
   onProgress: OnProgress,
 ): Promise<ImportCounts> {
   const unpacked = new Map<string, string>();
+
+  function isLacking({ id }: Task): boolean {
+    const own = tasks.get(id);
+    return !own || isBareRecovery(own);
+  }
 
   async function unpack(name: string, bytes: Uint8Array): Promise<void> {
     const writer = await files.createTemporary(name);
@@ -50,13 +56,13 @@ export async function importBackup(
   try {
     const backup = await openBackupFile(reader, picked.name);
     const present = new Set(await files.slices.names());
-    const lacking = backup.tasks.flatMap(fileNamesOf).filter(name => !present.has(name));
-    await forEachFile(lacking, onProgress, async name => {
+    await forEachFile(backup.tasks.flatMap(fileNamesOf), onProgress, async name => {
+      if (present.has(name) && (await isIntact(files, name))) return;
       const bytes = await backup.readFile(name);
       if (bytes) await unpack(name, bytes);
     });
 
-    const added = backup.tasks.filter(task => !tasks.get(task.id));
+    const added = backup.tasks.filter(isLacking);
     await moveIn(added);
     return { added: added.length, alreadyHere: backup.tasks.length - added.length };
   } finally {

@@ -1,30 +1,47 @@
+import { createStore } from 'zustand/vanilla';
 import type { Core } from '../core';
 import type { Recognition } from '../recognition';
 import { exportBackup } from './export-backup';
 import { importBackup, type ImportCounts } from './import-backup';
 import type { OnProgress } from './progress';
 
+export type BackupJob = 'export' | 'import';
+
 export function createBackup(core: Core, recognition: Recognition) {
   const { files, pickers, system } = core.device;
+  const activity = createStore<{ job: BackupJob | null; share: number }>(() => ({
+    job: null,
+    share: 0,
+  }));
+  const onProgress: OnProgress = share => activity.setState({ share });
+
+  function running<Result>(job: BackupJob, work: () => Promise<Result>): Promise<Result> {
+    activity.setState({ job, share: 0 });
+    return work().finally(() => activity.setState({ job: null }));
+  }
+
+  /** The zip stays until the next launch, as the app that takes it may read it later. */
+  async function exportAndShare(): Promise<void> {
+    const uri = await core.withSlices(() => exportBackup(core, onProgress));
+    await system.share(uri, 'application/zip');
+  }
+
+  async function pickAndImport(): Promise<ImportCounts | null> {
+    const picked = await pickers.pickFile();
+    if (!picked) return null;
+    try {
+      const counts = await core.withSlices(() => importBackup(core, picked, onProgress));
+      recognition.resume();
+      return counts;
+    } finally {
+      await files.discard(picked.uri);
+    }
+  }
 
   return {
-    /** The zip stays until the next launch, as the app that takes it may read it later. */
-    async share(onProgress: OnProgress): Promise<void> {
-      const uri = await core.withSlices(() => exportBackup(core, onProgress));
-      await system.share(uri, 'application/zip');
-    },
-
+    activity,
+    share: () => running('export', exportAndShare),
     /** Null if the user picked nothing. */
-    async pickAndImport(onProgress: OnProgress): Promise<ImportCounts | null> {
-      const picked = await pickers.pickFile();
-      if (!picked) return null;
-      try {
-        const counts = await core.withSlices(() => importBackup(core, picked, onProgress));
-        recognition.resume();
-        return counts;
-      } finally {
-        await files.discard(picked.uri);
-      }
-    },
+    pickAndImport: () => running('import', pickAndImport),
   };
 }
