@@ -13,3 +13,16 @@ export const widgetSnapshotSchema = z.object({
 });
 
 export type WidgetSnapshot = z.infer<typeof widgetSnapshotSchema>;
+
+/** The top open task's words, or "All clear". */
+export function snapshotOf(
+  task: { id: string; title: string } | undefined,
+  now: number,
+): WidgetSnapshot {
+  return {
+    taskId: task?.id ?? null,
+    title: task?.title ?? ALL_CLEAR,
+    thumbUri: null,
+    updatedAt: new Date(now).toISOString(),
+  };
+}

@@ -1,6 +1,6 @@
 import type { Task } from '@/domain/task';
 import { takeTurns } from '@/domain/turns';
-import { ALL_CLEAR } from '@/domain/widget-snapshot';
+import { snapshotOf } from '@/domain/widget-snapshot';
 import type { Core } from './core';
 
 /** Typing changes a task at every key, and the system rations a widget's redraws. */
@@ -16,12 +16,7 @@ export function createWidgetSync({ device, tasks, lifetime }: Core) {
   async function publish(): Promise<void> {
     if (lifetime.hasEnded()) return;
     const task = topTask();
-    const textOnly = {
-      taskId: task?.id ?? null,
-      title: task?.title ?? ALL_CLEAR,
-      thumbUri: null,
-      updatedAt: new Date(device.now()).toISOString(),
-    };
+    const textOnly = snapshotOf(task, device.now());
     const publishTextOnly = () => device.widget.publish(textOnly, null);
     if (!task?.thumbUri) return publishTextOnly();
 

@@ -11,10 +11,10 @@ test('a wipe clears the store, slices, caches and widget, and leaves photos and 
   await app.wipe();
   expect([...device.storage.values, ...device.files.kept, ...device.files.temporary]).toEqual([]);
   expect(clearCaches).toHaveBeenCalled();
+  expect(device.widget.snapshot.title).toBe('All clear');
 
   const fresh = await launch(device);
   expect(fresh.settings.getState().importDays).toBe(30);
-  expect(device.widget.snapshot.title).toBe('All clear');
   expect([device.photos.assets.size, device.calendar.events.size]).toEqual([2, 1]);
 });
 
@@ -35,4 +35,11 @@ test('work that is still in flight writes nothing afterwards', async () => {
 
   expect([...device.storage.values, ...device.files.kept]).toEqual([]);
   expect(publish).not.toHaveBeenCalled();
+});
+
+test('a cache that will not clear is reported, and the app still opens', async () => {
+  const { app, device } = await launchWithTasks(1);
+  jest.spyOn(device.files, 'sweepTemporary').mockRejectedValue(new Error('Busy'));
+  await expect(app.wipe()).rejects.toThrow('Busy');
+  expect((await launch(device)).tasks.getState().byId.size).toBe(0);
 });
