@@ -9,6 +9,7 @@ import { useSavedSlices } from '@/components/deletion/use-saved-slices';
 import { PushedPage } from '@/components/shell/pushed-page';
 import { LoadingState, PillButton } from '@/components/ui';
 import { TallImageViewer } from '@/components/viewer/tall-image-viewer';
+import { bandOf } from '@/domain/task';
 import type { ScreenProps } from '../navigation/routes';
 
 export function OriginalScreen({ navigation, route }: ScreenProps<'Original'>) {
@@ -50,7 +51,7 @@ export function OriginalScreen({ navigation, route }: ScreenProps<'Original'>) {
           label="The original screenshot"
           uri={photos.uriOf(assetId)}
           size={shot}
-          bands={slices.saved.map(task => ({ top: task.sliceTop, bottom: task.sliceBottom }))}
+          bands={slices.saved.map(bandOf)}
         />
       ) : (
         <LoadingState label="Checking what is saved" />

@@ -14,7 +14,7 @@ describe.each(['new', 'dismissed', 'sliced', 'pendingDeletion'])('a %s screensho
   });
 
   test('keeps its status through an edit', () => {
-    const edit = { createdAt: NOW, height: 900 };
+    const edit = { height: 900 };
     expect(recordFor({ ...asset, ...edit }, shot, NOW)).toEqual({ ...shot, ...edit });
   });
 
@@ -28,9 +28,11 @@ test.each([
   ['dismissed', 'dismissed'],
   ['sliced', 'sliced'],
   ['pendingDeletion', 'new'],
-])('a %s screenshot is %s after a rename', (before, status) => {
-  const record = recordFor({ ...asset, fileName: 'bill.png' }, known(before), NOW);
-  expect(record).toMatchObject({ fileName: 'bill.png', status, markedAt: null });
+])('a %s screenshot is %s once its name or its time has changed', (before, status) => {
+  for (const change of [{ fileName: 'bill.png' }, { createdAt: NOW }]) {
+    const record = recordFor({ ...asset, ...change }, known(before), NOW);
+    expect(record).toMatchObject({ ...change, status, markedAt: null });
+  }
 });
 
 test('a deleted screenshot that reappears is new again', () => {

@@ -10,24 +10,21 @@ export function windowStart(now: number, days: number): number {
 }
 
 /**
- * Another name under a known id is a rename if the capture time is the same, and otherwise Android
- * reusing the id. A mark never passes to another name, since a wrong guess would delete a photo.
+ * The record for a listed asset, which is `known` itself when nothing changed. A new name alone is a
+ * rename and a new time alone an edit, while both mean that Android reused the id. A mark passes to
+ * none of these, since a wrong guess would delete a photo.
  */
-function isRenamed(shot: Screenshot, asset: LibraryAsset): boolean {
-  return shot.createdAt === asset.createdAt && shot.status !== 'pendingDeletion';
-}
-
-/** The record for a listed asset. It is `known` itself when nothing changed. */
 export function recordFor(asset: LibraryAsset, known: Screenshot | undefined, now: number) {
   if (!known || known.status === 'deleted') return newScreenshot(asset, now);
-  if (known.fileName !== asset.fileName) {
-    return isRenamed(known, asset) ? { ...known, ...asset } : newScreenshot(asset, now);
+  const hasSameName = known.fileName === asset.fileName;
+  const hasSameTime = known.createdAt === asset.createdAt;
+  if (hasSameName && hasSameTime) {
+    return known.width === asset.width && known.height === asset.height
+      ? known
+      : { ...known, ...asset };
   }
-  const isEdited =
-    known.createdAt !== asset.createdAt ||
-    known.width !== asset.width ||
-    known.height !== asset.height;
-  return isEdited ? { ...known, ...asset } : known;
+  const isLikelySame = (hasSameName || hasSameTime) && known.status !== 'pendingDeletion';
+  return isLikelySame ? { ...known, ...asset } : newScreenshot(asset, now);
 }
 
 /**

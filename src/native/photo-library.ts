@@ -14,7 +14,8 @@ export interface ScreenshotPage {
 }
 
 export type Sighting =
-  | { state: 'present'; fileName: string }
+  /** `createdAt` is given where ids are reused and the file has a capture date. */
+  | { state: 'present'; fileName: string; createdAt?: number }
   /** Deleted or, under limited access, just not shared. */
   | { state: 'notVisible' }
   /** The look-up failed, which says nothing about the asset. */

@@ -142,6 +142,11 @@ class Asset {
     if (!name) throw nativeError('ERR_ASSET_PROPERTY_NOT_FOUND', 'Filename not found.');
     return name;
   }
+
+  async getCreationTime() {
+    await later();
+    return roll.visibleAt(this.id)?.takenAt || null;
+  }
 }
 
 jest.doMock('expo-media-library', () => ({ Asset }));

@@ -14,7 +14,11 @@ export function createFakePhotos(writes: Writes, now: () => number) {
 
   const sight = (id: string): Sighting =>
     isVisible(id)
-      ? { state: 'present', fileName: photos.assets.get(id)!.fileName }
+      ? {
+          state: 'present',
+          fileName: photos.assets.get(id)!.fileName,
+          createdAt: photos.assets.get(id)!.createdAt,
+        }
       : { state: 'notVisible' };
 
   const photos = {

@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/app-context';
-import type { Original, TaskSource } from '@/services/deletion';
+import type { TaskSource } from '@/domain/task';
+import type { Original } from '@/services/deletion';
 
 /** What became of the screenshot that a task was sliced from. It follows the library's changes. */
 export function useOriginalOf({ sourceAssetId, sourceFileName }: TaskSource): Original {

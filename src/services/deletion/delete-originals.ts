@@ -84,7 +84,7 @@ export function createDeleteOriginals(
     for (const [index, batch] of inBatches(listed, BATCH_SIZE).entries()) {
       if (stopsHere()) return;
       activity.setState({ progress: { done: index * BATCH_SIZE, total: listed.length } });
-      if (batch.some(file => shownAsSaved.has(file))) await audit.run();
+      if (batch.some(file => shownAsSaved.has(file))) await audit.runBeforeDeleting(batch);
       const survivors = await deleteBatch(batch, shownAsSaved);
       if (photos.deletion.systemConfirms || survivors.length < 2) continue;
 

@@ -192,3 +192,21 @@ describe("a task's original", () => {
     expect(await app.deletion.originalOf(picked)).toEqual({ state: 'none', shot: null });
   });
 });
+
+describe('at the last moment, an original is held back', () => {
+  it('when another photo has both its id and its name', async () => {
+    const { app, photos } = await launchWithMarked(1, { ...LONG_AGO, fileName: 'screenshot.png' });
+    photos.add({ assetId: '1', fileName: 'screenshot.png', createdAt: LONG_AGO.createdAt + 1 });
+
+    expect(await tapDelete(app, markedIn(app))).toMatchObject({ deleted: 0, replaced: 1 });
+    expect(photos.deleteRequests).toEqual([]);
+  });
+
+  it('when its slice file turns out empty', async () => {
+    const { app, device, photos, shots } = await launchWithMarked(1);
+    device.files.kept.set((await slice(app, shots[0]!)).sliceUri, new Uint8Array());
+
+    expect(await tapDelete(app, markedIn(app))).toMatchObject({ deleted: 0, sliceMissing: 1 });
+    expect(photos.deleteRequests).toEqual([]);
+  });
+});

@@ -1,5 +1,5 @@
 import { type Screenshot, withStatus } from '@/domain/screenshot';
-import type { Task } from '@/domain/task';
+import { sourceOf, type TaskSource } from '@/domain/task';
 import type { Core } from '../core';
 import { startCacheClearing } from './cache-clearing';
 import { createDeleteOriginals } from './delete-originals';
@@ -13,8 +13,6 @@ export interface Original {
   shot: Screenshot | null;
 }
 
-export type TaskSource = Pick<Task, 'sourceAssetId' | 'sourceFileName'>;
-
 /** The one part of the app that deletes photos, and that settles the marks for their deletion. */
 export function createDeletion(core: Core) {
   const { device, screenshots, lifetime } = core;
@@ -23,9 +21,9 @@ export function createDeletion(core: Core) {
   const sliceAudit = createSliceAudit(core);
 
   /** Asks the library what became of the screenshot that a task was sliced from. Never rejects. */
-  async function originalOf({ sourceAssetId, sourceFileName }: TaskSource): Promise<Original> {
-    if (sourceAssetId === null || sourceFileName === null) return { state: 'none', shot: null };
-    const file = { assetId: sourceAssetId, fileName: sourceFileName };
+  async function originalOf(task: TaskSource): Promise<Original> {
+    const file = sourceOf(task);
+    if (!file) return { state: 'none', shot: null };
     const before = marks.recordOf(file);
     const [finding] = await locator.locate([file]);
     const shot = marks.recordOf(file);

@@ -21,7 +21,9 @@ export type Locator = ReturnType<typeof createLocator>;
 
 function whereaboutsOf(file: FileIdentity, sighting: Sighting | undefined, missIsProof: boolean) {
   if (sighting?.state === 'present') {
-    return sighting.fileName === file.fileName ? 'present' : 'replaced';
+    const hasOtherTime =
+      'createdAt' in file && (sighting.createdAt ?? file.createdAt) !== file.createdAt;
+    return sighting.fileName !== file.fileName || hasOtherTime ? 'replaced' : 'present';
   }
   if (sighting?.state === 'notVisible') return missIsProof ? 'gone' : 'hidden';
   return 'unknown';

@@ -5,6 +5,7 @@ import type { FileIdentity } from '@/domain/screenshot';
 import type { Task } from '@/domain/task';
 import { tasksSlicedFrom, type TasksState } from '@/stores/tasks';
 import type { Core } from '../core';
+import { isIntact } from '../slice-storage';
 
 /** By task id. Null until the slices folder has been read. */
 type HasFile = ReadonlyMap<string, boolean> | null;
@@ -41,8 +42,17 @@ export type SliceAudit = ReturnType<typeof createSliceAudit>;
 export function createSliceAudit({ device, tasks, removals, withSlices }: Core) {
   const result = createStore<AuditState>(() => ({ hasFile: null, failure: null }));
 
-  async function readFolder(): Promise<void> {
+  const emptyNames = new Set<string>();
+
+  async function readFolder(aboutToGo: readonly FileIdentity[]): Promise<void> {
     const names = new Set(await device.files.slices.names());
+    const lastCopies = aboutToGo.flatMap(file => tasksSlicedFrom(tasks.getState(), file));
+    for (const name of [...emptyNames, ...lastCopies.map(task => task.sliceUri)]) {
+      if (await isIntact(device.files, name)) emptyNames.delete(name);
+      else emptyNames.add(name);
+    }
+    emptyNames.forEach(name => names.delete(name));
+
     const hasFile = new Map<string, boolean>();
     tasks.getState().byId.forEach(task => hasFile.set(task.id, names.has(task.sliceUri)));
     removals.getState().taskIds.forEach(id => hasFile.set(id, false));
@@ -51,13 +61,17 @@ export function createSliceAudit({ device, tasks, removals, withSlices }: Core) 
     }
   }
 
+  /** Never rejects: a failure shows in `result`. */
+  const check = (aboutToGo: readonly FileIdentity[]): Promise<void> =>
+    withSlices(() => readFolder(aboutToGo)).catch((error: unknown) =>
+      result.setState({ hasFile: null, failure: causeOf(error) }),
+    );
+
   return {
     result,
-    /** Never rejects: a failure shows in `result`. */
-    run: (): Promise<void> =>
-      withSlices(readFolder).catch((error: unknown) =>
-        result.setState({ hasFile: null, failure: causeOf(error) }),
-      ),
+    run: () => check([]),
+    /** Also opens the slices of these originals, which would be too slow for all of them. */
+    runBeforeDeleting: check,
     savedFrom: (source: FileIdentity) =>
       savedSlicesOf(source, tasks.getState(), result.getState().hasFile)?.saved ?? null,
   };

@@ -14,6 +14,7 @@ export const androidLibrary: PlatformLibrary = {
     recoverable: false,
   },
   cancelMessage: /User didn't grant write permission/,
+  reusesIds: true,
   // The library puts ids into SQL unchecked.
   isAssetId: id => /^\d+$/.test(id),
   uriOf: assetId => `content://media/external/images/media/${assetId}`,

@@ -6,6 +6,7 @@ export const iosLibrary: PlatformLibrary = {
   deletion: { systemConfirms: true, recoverable: true },
   // The code of PHPhotosError.userCancelled, inside a sentence in the phone's language.
   cancelMessage: /\b3\D?072\b/,
+  reusesIds: false,
   isAssetId: id => id !== '',
   uriOf: assetId => `ph://${assetId}`,
 

@@ -41,12 +41,18 @@ test('reports changes until unsubscribed', () => {
 });
 
 describe('looking up', () => {
-  test('gives the name that an id has now', async () => {
+  test('gives the name that an id has now and, where ids are reused, its capture time', async () => {
     const id = roll.add();
-    Object.assign(roll.assets.get(id), { filename: 'IMG_7.jpg', isScreenshot: false });
+    Object.assign(roll.assets.get(id), {
+      filename: 'IMG_7.jpg',
+      isScreenshot: false,
+      takenAt: 5000,
+    });
 
     expect(await photos.lookUp([id])).toEqual(
-      new Map([[id, { state: 'present', fileName: 'IMG_7.jpg' }]]),
+      new Map([
+        [id, { state: 'present', fileName: 'IMG_7.jpg', createdAt: isIos ? undefined : 5000 }],
+      ]),
     );
   });
 

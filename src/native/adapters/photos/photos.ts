@@ -1,6 +1,7 @@
 import { Asset } from 'expo-media-library';
 import * as MediaLibrary from 'expo-media-library/legacy';
 import { Platform } from 'react-native';
+import { inBatches } from '@/domain/turns';
 import { isGranted, type PhotoAccess, type PhotoLibrary, type Sighting } from '../../photo-library';
 import { failureSays } from '../failure';
 import { withSystemDialog } from '../lifecycle';
@@ -34,8 +35,10 @@ export async function libraryFileName(assetUri: string): Promise<string | null> 
 async function lookUpOne(assetId: string): Promise<Sighting> {
   if (!library.isAssetId(assetId)) return { state: 'notVisible' };
   const fileName = await libraryFileName(library.uriOf(assetId));
-  if (fileName !== null) return { state: 'present', fileName };
-  return library.lookUpNameless(assetId).catch(() => UNKNOWN);
+  if (fileName === null) return library.lookUpNameless(assetId);
+  if (!library.reusesIds) return { state: 'present', fileName };
+  const createdAt = await new Asset(library.uriOf(assetId)).getCreationTime();
+  return { state: 'present', fileName, ...(createdAt && createdAt > 0 && { createdAt }) };
 }
 
 export const photos: PhotoLibrary = {
@@ -59,9 +62,10 @@ export const photos: PhotoLibrary = {
     // The class API checks no permission, and on iOS its first query would prompt for one.
     if (!isGranted(await access().catch(() => null))) return sightings;
 
-    for (let start = 0; start < assetIds.length; start += LOOK_UPS_AT_ONCE) {
-      const batch = assetIds.slice(start, start + LOOK_UPS_AT_ONCE);
-      await Promise.all(batch.map(async id => sightings.set(id, await lookUpOne(id))));
+    for (const batch of inBatches(assetIds, LOOK_UPS_AT_ONCE)) {
+      await Promise.all(
+        batch.map(async id => sightings.set(id, await lookUpOne(id).catch(() => UNKNOWN))),
+      );
     }
     return sightings;
   },

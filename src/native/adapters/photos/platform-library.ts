@@ -11,6 +11,8 @@ export interface PlatformLibrary extends Pick<
 > {
   /** What a rejected deletion says when the user cancelled it. */
   cancelMessage: RegExp;
+  /** If so, another file can come to have both an id and a name, such as screenshot.png. */
+  reusesIds: boolean;
   isAssetId(id: string): boolean;
   /** Finds out why an asset gave no file name. */
   lookUpNameless(assetId: string): Promise<Sighting>;
