@@ -37,8 +37,10 @@ test('a tap opens the task with Back leading to Tasks, from a cold start too', a
 
   await installWithTasks(page, TASKS);
   await button(page, 'Settings').click();
+  await button(page, 'Delete all app data').click();
   await expect.poll(phone.widget).toMatchObject({ title: 'Task A' });
   await phone.tapWidget();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await expectTaskThenList('Task A');
 
   await restart(page, { link: 'tearoff://task/seed-1' });

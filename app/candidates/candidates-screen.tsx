@@ -6,17 +6,13 @@ import { useApp } from '@/components/app-context';
 import { CandidateGrid } from '@/components/candidates/candidate-grid';
 import type { Choice } from '@/components/candidates/choices';
 import { FILTERS, useFilterSummary } from '@/components/candidates/filters';
-import {
-  SelectButton,
-  SelectionChoices,
-  SelectionCount,
-} from '@/components/candidates/selection-controls';
+import { SelectionChoices, SelectionCount } from '@/components/candidates/selection-controls';
 import { useCandidateActions } from '@/components/candidates/use-candidate-actions';
 import { useCandidates } from '@/components/candidates/use-candidates';
-import { useMidnightScan } from '@/components/candidates/use-day-name';
+import { useMidnightScan } from '@/components/candidates/use-midnight-scan';
 import { useVisit } from '@/components/candidates/use-visit';
 import { TabPage } from '@/components/shell/tab-page';
-import { Chips, IconButton, PillButton, useSelection } from '@/components/ui';
+import { Chips, IconButton, PillButton, SelectButton, useSelection } from '@/components/ui';
 import type { CandidateFilter } from '@/domain/candidates';
 import { isGranted } from '@/native/photo-library';
 
@@ -26,7 +22,8 @@ export function CandidatesScreen() {
   const [filter, setFilter] = useState<CandidateFilter>('toReview');
   const shots = useCandidates(filter);
   const summary = useFilterSummary(filter, shots.length);
-  const { ids: selectedIds, select, toggle, end: endSelecting } = useSelection();
+  const selection = useSelection();
+  const { ids: selectedIds, select, toggle, end: endSelecting } = selection;
   const actions = useCandidateActions({ select, toggle });
 
   useVisit();
@@ -54,12 +51,10 @@ export function CandidatesScreen() {
     endSelecting();
   }
 
-  const headerButtons = selected ? (
-    <PillButton compact look="neutral" title="Cancel" onPress={endSelecting} />
-  ) : (
+  const headerButtons = (
     <>
-      {shots.length > 0 && <SelectButton onPress={() => select([])} />}
-      <IconButton icon="add" label="Add image" onPress={actions.addImage} />
+      {shots.length > 0 && <SelectButton selection={selection} />}
+      {!selected && <IconButton icon="add" label="Add image" onPress={actions.addImage} />}
     </>
   );
   const footer = selected && (

@@ -2,14 +2,13 @@ import { AccessBlocked } from '@/components/access/access-blocked';
 import { DeletionFooter } from '@/components/deletion/deletion-footer';
 import { OutOfReachBanner } from '@/components/deletion/out-of-reach-banner';
 import { PendingList } from '@/components/deletion/pending-list';
-import { SelectButton } from '@/components/deletion/select-button';
 import { SelectionShortcuts } from '@/components/deletion/selection-shortcuts';
 import { useDeletionActions } from '@/components/deletion/use-deletion-actions';
 import { usePendingList } from '@/components/deletion/use-pending-list';
 import { usePendingSelection } from '@/components/deletion/use-pending-selection';
 import { useSavedSlices } from '@/components/deletion/use-saved-slices';
 import { TabPage } from '@/components/shell/tab-page';
-import { EmptyState, LoadingState, PillButton } from '@/components/ui';
+import { EmptyState, LoadingState, PillButton, SelectButton } from '@/components/ui';
 
 export function PendingDeletionScreen() {
   const { state, listed, outOfReach } = usePendingList();

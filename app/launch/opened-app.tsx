@@ -24,7 +24,7 @@ export function OpenedApp({ app, isFirstRun }: { app: RunningApp; isFirstRun: bo
   return (
     <ErrorBoundary fallback={recoveryScreen}>
       <AppContext value={app}>
-        <OverlayHost>
+        <OverlayHost onInterruption={app.device.links.onOpen}>
           {isOnboarded ? <Navigator isFirstRun={isFirstRun} /> : <OnboardingScreen />}
         </OverlayHost>
       </AppContext>

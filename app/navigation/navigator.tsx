@@ -50,16 +50,14 @@ export function Navigator({ isFirstRun }: { isFirstRun: boolean }) {
       ref={navigation}
       theme={useNavigationTheme()}
       documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      {/* Back is a swipe from the edge only, so that panning a zoomed picture doesn't leave it. */}
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {/* A drag of the band must never turn into a swipe back. */}
         <Stack.Screen name="Slicer" component={SlicerScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
-        <Stack.Screen
-          name="SliceViewer"
-          component={SliceViewerScreen}
-          options={{ fullScreenGestureEnabled: false }}
-        />
+        <Stack.Screen name="SliceViewer" component={SliceViewerScreen} />
         <Stack.Screen name="Original" component={OriginalScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>

@@ -1,11 +1,11 @@
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
-import { Chips, Label, PillButton } from '@/components/ui';
+import { Chips, Label, PillButton, Spoken } from '@/components/ui';
 import type { EventDraft } from '@/domain/calendar-event';
 import { causeOf } from '@/domain/failure';
 import { hasTimeOfDay } from '@/domain/local-time';
 import { TITLE_LIMIT } from '@/domain/task';
-import { cutText } from '@/domain/text';
+import { limitEdit } from '@/domain/text-edit';
 import { DateTimeRows } from './date-time-rows';
 
 const DURATIONS = [
@@ -35,9 +35,11 @@ function FieldName({ children }: { children: string }) {
 function FieldError({ message }: { message: string | undefined }) {
   return (
     !!message && (
-      <Label role="alert" variant="small" tone="danger">
-        {message}
-      </Label>
+      <Spoken alert text={message}>
+        <Label variant="small" tone="danger">
+          {message}
+        </Label>
+      </Spoken>
     )
   );
 }
@@ -65,7 +67,7 @@ export function EventForm({ draft, calendarName, onTitleEdit, onSubmit }: EventF
               aria-label="Event title"
               value={field.value}
               onChangeText={text => {
-                const title = cutText(text, TITLE_LIMIT);
+                const title = limitEdit(field.value, text, TITLE_LIMIT);
                 field.onChange(title);
                 onTitleEdit(title);
               }}

@@ -1,20 +1,8 @@
-import { useWindowDimensions, View } from 'react-native';
-import { IconButton, Label, PillButton, TextButton } from '@/components/ui';
+import { View } from 'react-native';
+import { Label, PillButton, Spoken, TextButton } from '@/components/ui';
 import type { CandidateFilter } from '@/domain/candidates';
 import type { Screenshot } from '@/domain/screenshot';
 import { type Choice, choicesUnder } from './choices';
-
-/** The screen width that the header needs, at normal text size, to spell out "Select". */
-const ROOMY_HEADER = 340;
-
-export function SelectButton({ onPress }: { onPress(): void }) {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < ROOMY_HEADER ? (
-    <IconButton icon="checkmark-circle-outline" label="Select" onPress={onPress} />
-  ) : (
-    <PillButton compact look="neutral" title="Select" onPress={onPress} />
-  );
-}
 
 interface SelectionCountProps {
   selected: readonly Screenshot[];
@@ -26,12 +14,13 @@ interface SelectionCountProps {
 
 /** Takes the place of the filters in Select mode. */
 export function SelectionCount({ selected, total, onPreview, onToggleAll }: SelectionCountProps) {
+  const count = `${selected.length} selected`;
   const only = selected.length === 1 && selected[0];
   return (
     <View className="-mr-1 flex-row items-center">
-      <Label variant="strong" aria-live="polite" className="flex-1">
-        {selected.length} selected
-      </Label>
+      <Spoken text={count} className="flex-1">
+        <Label variant="strong">{count}</Label>
+      </Spoken>
       {only && <TextButton compact title="Preview" onPress={() => onPreview(only)} />}
       <TextButton
         compact

@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/app-context';
 
@@ -8,15 +6,4 @@ export function useDayName(time: number): string {
   const { importer, dates } = useApp();
   useStore(importer.scans, scans => scans.today);
   return dates.relativeDay(time);
-}
-
-/** Moves the day names and the import window on when the app stays open past midnight. */
-export function useMidnightScan(): void {
-  const { importer } = useApp();
-  const lastScan = useStore(importer.scans, scans => scans.startedAt);
-  useEffect(() => {
-    const untilMidnight = dayjs(lastScan).add(1, 'day').startOf('day').diff(lastScan);
-    const timer = setTimeout(importer.scan, untilMidnight);
-    return () => clearTimeout(timer);
-  }, [importer, lastScan]);
 }

@@ -1,21 +1,22 @@
 import { View } from 'react-native';
 import { useApp } from '@/components/app-context';
-import { Label, PillButton } from '@/components/ui';
+import { Label, PillButton, Spoken } from '@/components/ui';
 import { BATCH_SIZE, type Progress } from '@/services/deletion/delete-originals';
 
 export function BatchProgress({ done, total }: Progress) {
   const { deletion, device } = useApp();
+  const progress = `Deleting: ${done} of ${total}`;
   return (
     <View className="gap-2 rounded-card bg-card px-4 pb-4 pt-3">
       <View className="flex-row items-center gap-3">
-        <View aria-live="polite" className="flex-1">
-          <Label variant="strong">{`Deleting: ${done} of ${total}`}</Label>
+        <Spoken text={progress} className="flex-1">
+          <Label variant="strong">{progress}</Label>
           {device.photos.deletion.systemConfirms && (
             <Label variant="small" tone="secondary">
               {`One prompt per ${BATCH_SIZE}`}
             </Label>
           )}
-        </View>
+        </Spoken>
         <PillButton compact look="neutral" title="Stop" onPress={deletion.stop} />
       </View>
       <View

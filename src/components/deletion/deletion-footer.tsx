@@ -85,7 +85,7 @@ function Note({ tone, headline, detail }: { tone: Tone; headline: string; detail
   // The footer doesn't scroll, so its text must leave room for the list.
   const style = { maxFontSizeMultiplier: 1.3, className: 'text-center' };
   return (
-    <View accessible aria-live="polite" testID="deletion-note">
+    <View accessible testID="deletion-note">
       <Label variant="smallStrong" tone={tone} {...style}>
         {headline}
       </Label>

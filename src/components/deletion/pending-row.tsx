@@ -1,10 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { PillButton, SelectionMark, Touchable } from '@/components/ui';
+import { PillButton, SelectionMark, Touchable, useIsCramped } from '@/components/ui';
 import type { Screenshot } from '@/domain/screenshot';
 import { BandedThumbnail } from './banded-thumbnail';
 import { SavedStatus } from './saved-status';
-import { useIsCramped } from './use-is-cramped';
 import type { SlicesOf } from './use-saved-slices';
 
 const THUMBNAIL = { width: 60, height: 104 };

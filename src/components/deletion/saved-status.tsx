@@ -1,12 +1,11 @@
 import { View } from 'react-native';
 import { useApp } from '@/components/app-context';
 import { useDayName } from '@/components/candidates/use-day-name';
-import { Icon, Label } from '@/components/ui';
+import { Icon, Label, useIsCramped } from '@/components/ui';
 import type { DateFormats } from '@/domain/date-formats';
 import type { Screenshot } from '@/domain/screenshot';
 import { countOf } from '@/domain/text';
 import type { SavedSlices } from '@/services/deletion/slice-audit';
-import { useIsCramped } from './use-is-cramped';
 
 export interface SavedStatusProps {
   shot: Screenshot;

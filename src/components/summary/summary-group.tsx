@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/app-context';
-import { Label, PillButton, RowGroup } from '@/components/ui';
+import { Label, PillButton, RowGroup, Spoken } from '@/components/ui';
 import { summaryObstacle } from '@/domain/summary';
 import type { Task } from '@/domain/task';
 
@@ -17,6 +17,7 @@ export function SummaryGroup({ task }: { task: Task }) {
   const isEnabled = useStore(settings, state => state.summariesEnabled);
   const obstacle = summaryObstacle(task, { isAvailable: device.summarizer !== null, isEnabled });
   const offersRetry = !obstacle && task.summaryState === 'failed';
+  const hint = obstacle ?? HINTS[task.summaryState];
 
   return (
     <RowGroup title="Summary">
@@ -26,13 +27,11 @@ export function SummaryGroup({ task }: { task: Task }) {
         </Label>
       )}
       <View className="flex-row items-center gap-3 px-4 py-2">
-        <Label
-          aria-live="polite"
-          variant="small"
-          tone={offersRetry ? 'danger' : 'secondary'}
-          className="flex-1">
-          {obstacle ?? HINTS[task.summaryState]}
-        </Label>
+        <Spoken text={hint} className="flex-1">
+          <Label variant="small" tone={offersRetry ? 'danger' : 'secondary'}>
+            {hint}
+          </Label>
+        </Spoken>
         <PillButton
           compact
           title={offersRetry ? 'Retry' : 'Summarize'}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Label } from './label';
+import { Spoken } from './spoken';
 import { TextButton } from './text-button';
 
 const ICONS = {
@@ -18,7 +19,7 @@ interface BannerProps {
 /** A lasting notice above a screen's content. It brings its own gutters. */
 export function Banner({ tone = 'accent-ink', message, actions = [] }: BannerProps) {
   return (
-    <View role="alert" className="mx-4 mb-2 rounded-card bg-card px-4 pt-3">
+    <Spoken alert text={message} className="mx-4 mb-2 rounded-card bg-card px-4 pt-3">
       <View className="flex-row gap-2.5">
         <Icon name={ICONS[tone]} size={20} tone={tone} />
         <Label variant="small" className="flex-1">
@@ -30,6 +31,6 @@ export function Banner({ tone = 'accent-ink', message, actions = [] }: BannerPro
           <TextButton key={action.title} compact {...action} />
         ))}
       </View>
-    </View>
+    </Spoken>
   );
 }

@@ -23,3 +23,7 @@ export { TextButton } from './text-button';
 export { Toggle } from './toggle';
 export { Touchable } from './touchable';
 export { type Selection, useSelection } from './use-selection';
+export { SelectButton } from './select-button';
+export { Spoken } from './spoken';
+export { useBackToEnd } from './use-back-to-end';
+export { useIsCramped } from './use-is-cramped';

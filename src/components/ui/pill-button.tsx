@@ -29,6 +29,8 @@ export function PillButton(props: PillButtonProps) {
   return (
     <Touchable
       className={`min-h-11 justify-center rounded-full ${grow ? 'shrink grow' : ''}`}
+      // Without a label of its own, TalkBack would go on calling the button "busy".
+      aria-label={title}
       aria-busy={busy}
       disabled={disabled || busy}
       {...rest}>

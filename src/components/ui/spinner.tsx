@@ -8,5 +8,12 @@ interface SpinnerProps {
 }
 
 export function Spinner({ label, tone = 'accent-ink' }: SpinnerProps) {
-  return <ActivityIndicator aria-label={label} aria-hidden={!label} color={usePalette()[tone]} />;
+  return (
+    <ActivityIndicator
+      accessible={!!label}
+      accessibilityLabel={label}
+      aria-hidden={!label}
+      color={usePalette()[tone]}
+    />
+  );
 }

@@ -1,24 +1,11 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useMemo, useState } from 'react';
+import { useBackToEnd } from './use-back-to-end';
 
 export type Selection = ReturnType<typeof useSelection>;
 
 /** A list's Select mode. `ids` is null outside it, and Android's Back ends it. */
 export function useSelection() {
   const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
-  const isActive = ids !== null;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setIds(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isActive]),
-  );
 
   const actions = useMemo(
     () => ({
@@ -36,6 +23,8 @@ export function useSelection() {
     }),
     [],
   );
+
+  useBackToEnd(actions.end, ids !== null);
 
   return { ids, ...actions };
 }

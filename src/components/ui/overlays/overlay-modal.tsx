@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Platform, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -16,16 +16,26 @@ export interface Overlay<Answer> {
   render(close: (answer?: Answer) => void): ReactNode;
 }
 
-interface OverlayModalProps<Answer> extends Overlay<Answer> {
+export interface OverlayModalProps<Answer> extends Overlay<Answer> {
   onGone(answer: Answer | undefined): void;
+  /** Subscribes to whatever takes the user away from the screen that this belongs to. */
+  onInterruption(dismiss: () => void): () => void;
 }
 
-export function OverlayModal<Answer>({ shape, title, render, onGone }: OverlayModalProps<Answer>) {
+export function OverlayModal<Answer>({
+  shape,
+  title,
+  render,
+  onGone,
+  onInterruption,
+}: OverlayModalProps<Answer>) {
   const [closing, setClosing] = useState<{ answer?: Answer } | null>(null);
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const duration = useReducedMotion() ? 1 : TRANSITION_MS;
   const isSheet = shape === 'sheet';
+
+  useEffect(() => onInterruption(() => setClosing(first => first ?? {})), [onInterruption]);
 
   const close = (answer?: Answer) => setClosing(first => first ?? { answer });
   const dismiss = () => close();
@@ -37,7 +47,16 @@ export function OverlayModal<Answer>({ shape, title, render, onGone }: OverlayMo
       isVisible={!closing}
       // iOS can present nothing else until its own dismissal, which comes after the animation.
       {...(Platform.OS === 'ios' ? { onDismiss: report } : { onModalHide: report })}
-      onBackdropPress={dismiss}
+      // The library's own backdrop is the first, nameless stop of a screen reader.
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          className="flex-1 bg-black"
+          onPress={dismiss}
+        />
+      }
       onBackButtonPress={dismiss}
       onSwipeComplete={dismiss}
       swipeDirection={isSheet ? 'down' : undefined}

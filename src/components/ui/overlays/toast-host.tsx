@@ -1,5 +1,6 @@
 import { createContext, type ReactNode, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { causeOf } from '@/domain/failure';
@@ -55,6 +56,8 @@ function NoticeCard({ message, isFailure, action }: Notice) {
       {action && (
         <TextButton
           compact
+          // The toast's own swipe would take over from a finger that moves by two points.
+          cancelable={false}
           title={action.title}
           onPress={() => {
             clearNotice();
@@ -68,12 +71,17 @@ function NoticeCard({ message, isFailure, action }: Notice) {
 
 export function ToastHost({ children }: { children: ReactNode }) {
   const [clearance, setClearance] = useState(0);
+  // The library avoids the keyboard on iOS only.
+  const keyboardHeight = useKeyboardState(keyboard => (keyboard.isVisible ? keyboard.height : 0));
   const duration = useReducedMotion() ? 0 : 180;
 
   // The library leaves a hidden toast mounted, where a screen reader would still find its Undo.
   const notice = ({ isVisible, props }: ToastConfigParams<Notice>) =>
     isVisible && (
-      <View pointerEvents="box-none" className="w-full px-4" style={{ paddingBottom: clearance }}>
+      <View
+        pointerEvents="box-none"
+        className="w-full px-4"
+        style={{ paddingBottom: Math.max(clearance, keyboardHeight) }}>
         <NoticeCard {...props} />
       </View>
     );
@@ -84,6 +92,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
       <Toast
         type="notice"
         position="bottom"
+        avoidKeyboard={false}
         bottomOffset={GAP}
         animationConfig={{ type: 'timing', duration }}
         config={{ notice }}

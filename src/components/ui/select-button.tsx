@@ -1,4 +1,6 @@
-import { IconButton, PillButton, type Selection } from '@/components/ui';
+import { IconButton } from './icon-button';
+import { PillButton } from './pill-button';
+import type { Selection } from './use-selection';
 import { useIsCramped } from './use-is-cramped';
 
 /** Starts and ends Select mode. It shrinks to an icon rather than break the screen's long title. */
