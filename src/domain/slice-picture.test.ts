@@ -3,6 +3,7 @@ import { pictureOf } from './slice-picture';
 
 it.each([
   ['all of a strip', { sliceHeight: 585 }, ['a.jpg', 2, 'cover', false]],
+  ['all of a ticket', { sliceHeight: 1560 }, ['a.jpg', 0.75, 'cover', false]],
   ['the top of a whole screen', { sliceHeight: 2532 }, ['a.jpg', 1.5, 'cover', true]],
   ['the thumbnail of a long page', { sliceHeight: 16_000 }, ['a.thumb.jpg', 2, 'cover', true]],
   [

@@ -3,8 +3,8 @@ import { thumbnailOf } from './thumbnail';
 
 /** The longest side that every phone can draw as one texture. */
 const LONGEST_SIDE = 4096;
-/** A slice taller than it is wide would push the task's details off the screen. */
-const TALLEST_WHOLE = 1;
+/** Width to height. A ticket with its barcode fits; more would push the due date off the screen. */
+const TALLEST_WHOLE = 3 / 4;
 const TOP_OF_TALL = 3 / 2;
 
 export interface SlicePicture {
