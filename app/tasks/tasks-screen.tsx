@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { TabPage } from '@/components/shell/tab-page';
 import { NoTasks } from '@/components/tasks/no-tasks';
@@ -15,10 +15,20 @@ const FILTERS = [
   { value: 'done', title: 'Done' },
 ] as const;
 
+type Filter = Task['status'];
+
+const Filters = memo(function Filters(props: { value: Filter; onChange(value: Filter): void }) {
+  return (
+    <View className="px-4 pb-2">
+      <Chips label="Show" options={FILTERS} {...props} />
+    </View>
+  );
+});
+
 export function TasksScreen() {
   const { loaded, ...lists } = useTaskLists();
   const now = useMinute();
-  const [filter, setFilter] = useState<Task['status']>('open');
+  const [filter, setFilter] = useState<Filter>('open');
   const [isSearching, setIsSearching] = useState(false);
 
   const hasAny = lists.open.length + lists.done.length > 0;
@@ -38,9 +48,7 @@ export function TasksScreen() {
         <TaskSearch {...lists} onClose={() => setIsSearching(false)} />
       ) : (
         <>
-          <View className="px-4 pb-2">
-            <Chips label="Show" options={FILTERS} value={filter} onChange={setFilter} />
-          </View>
+          <Filters value={filter} onChange={setFilter} />
           {!loaded ? (
             <LoadingState label="Loading your tasks" />
           ) : lists[filter].length === 0 ? (

@@ -45,8 +45,11 @@ export function searchWords(query: string): string[] {
 }
 
 /** The tasks that hold every word, in their title, note or recognized text. */
-export function searchTasks(tasks: readonly Task[], words: readonly string[]): Task[] {
-  return tasks.filter(task => words.every(word => foldedTextOf(task).includes(word)));
+export function searchTasks(tasks: Task[], words: readonly string[]): Task[] {
+  return words.reduce(
+    (left, word) => left.filter(task => foldedTextOf(task).includes(word)),
+    tasks,
+  );
 }
 
 export interface MatchedLine {

@@ -4,23 +4,23 @@ import type { Task } from '@/domain/task';
 import type { RunCommand } from './use-task-commands';
 import { TOGGLES } from './use-toggle-done';
 
+const MARKS = {
+  open: <Icon name="ellipse-outline" size={24} tone="secondary" />,
+  done: <Icon name="checkmark-circle" size={24} tone="success" />,
+};
+
 interface DoneButtonProps {
   task: Task;
   run: RunCommand;
 }
 
 export const DoneButton = memo(function DoneButton({ task, run }: DoneButtonProps) {
-  const isDone = task.status === 'done';
   return (
     <Touchable
       aria-label={`${TOGGLES[task.status].title}: ${task.title}`}
       className="h-14 w-11 items-center justify-center rounded-card"
       onPress={() => run('toggle', task)}>
-      <Icon
-        name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
-        tone={isDone ? 'success' : 'secondary'}
-      />
+      {MARKS[task.status]}
     </Touchable>
   );
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useContext, useRef } from 'react';
+import { type Ref, useContext, useImperativeHandle, useRef } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { Icon, Touchable } from '@/components/ui';
@@ -6,34 +6,26 @@ import { IsTouchedContext } from './use-reorder-pan';
 
 const TAP_SLOP = 8;
 
-interface DragStarterProps {
-  onStart(event: GestureResponderEvent): void;
-  children: ReactNode;
-}
-
-/**
- * Picks the row up on a touch, and not on a press, which a key also makes. It stands apart because
- * its hook renders again whenever the row's index changes.
- */
-function DragStarter({ onStart, children }: DragStarterProps) {
+/** Stands apart from the grip because the hook renders again whenever the row's index changes. */
+function DragSource({ ref }: { ref: Ref<() => void> }) {
   const drag = useReorderableDrag();
-  const isTouched = useContext(IsTouchedContext);
-  function start(event: GestureResponderEvent) {
-    onStart(event);
-    // A row picked up after the finger has gone would never be put down.
-    if (isTouched?.get()) drag();
-    return false;
-  }
-  return (
-    <View className="touch-none" onStartShouldSetResponderCapture={start}>
-      {children}
-    </View>
-  );
+  useImperativeHandle(ref, () => drag, [drag]);
+  return null;
 }
 
 /** Drag it to move the row, or tap it for the same by menu. */
 export function ReorderGrip({ label, onTap }: { label: string; onTap(): void }) {
+  const isTouched = useContext(IsTouchedContext);
+  const drag = useRef<() => void>(null);
   const touchedAtY = useRef<number | null>(null);
+
+  // On a touch and not on a press, which a key also makes: a row that is picked up with no finger
+  // on it would never be put down.
+  function pickUp({ nativeEvent }: GestureResponderEvent) {
+    touchedAtY.current = nativeEvent.pageY;
+    if (isTouched?.get()) drag.current?.();
+    return false;
+  }
 
   // The grip travels with the pointer, so letting go of it after a drag also counts as a press.
   function tapUnlessDragged({ nativeEvent }: GestureResponderEvent) {
@@ -42,7 +34,8 @@ export function ReorderGrip({ label, onTap }: { label: string; onTap(): void }) 
   }
 
   return (
-    <DragStarter onStart={event => (touchedAtY.current = event.nativeEvent.pageY)}>
+    <View className="touch-none" onStartShouldSetResponderCapture={pickUp}>
+      <DragSource ref={drag} />
       <Touchable
         aria-label={label}
         className="h-14 w-11 items-center justify-center rounded-card"
@@ -51,6 +44,6 @@ export function ReorderGrip({ label, onTap }: { label: string; onTap(): void }) 
         onPressOut={() => setTimeout(() => (touchedAtY.current = null))}>
         <Icon name="reorder-two-outline" tone="secondary" />
       </Touchable>
-    </DragStarter>
+    </View>
   );
 }
