@@ -23,6 +23,7 @@ import {
 } from './task-support';
 
 const THREE = [{ title: 'Rent' }, { title: 'Parcel', sliceHeight: 500 }, { title: 'Tickets' }];
+const CHORES = Array.from({ length: 60 }, (_, index) => ({ title: `Chore ${index}.` }));
 
 const show = (page: Page, name: 'Open' | 'Done') => page.getByRole('radio', { name }).click();
 const grip = (page: Page, title: string) => button(page, `Move or delete: ${title}`);
@@ -157,14 +158,35 @@ test('each filter says why it is empty, and a new task goes on top', async ({ pa
 });
 
 test('a finger scrolls a long list, which mounts only the rows nearby', async ({ page }) => {
-  await installWithTasks(
-    page,
-    Array.from({ length: 60 }, (_, index) => ({ title: `Chore ${index}.` })),
-  );
+  await installWithTasks(page, CHORES);
   await touchDrag(taskRow(page, 'Chore 3.'), { dy: -400 });
   await expect(taskRow(page, 'Chore 0.')).not.toBeInViewport();
   expect(await taskRows(page).count()).toBeLessThan(40);
   await expect(page.getByText('60 open')).toBeVisible();
+});
+
+test('a row held at the edge scrolls the list, and stays in hand', async ({ page }) => {
+  await installWithTasks(page, CHORES);
+  const scrolled = () => page.getByTestId('tasks-list').evaluate(list => list.scrollTop);
+  await mouseDrag(grip(page, 'Chore 5.'), {
+    dy: 20,
+    async whileHeld() {
+      const { x } = (await grip(page, 'Chore 5.').boundingBox())!;
+      // The list takes its direction from the pointer's speed, which a busy machine can lose.
+      await expect(async () => {
+        await page.mouse.move(x, 600, { steps: 5 });
+        await page.mouse.move(x, 775, { steps: 10 });
+        await expect.poll(scrolled, { timeout: 5000 }).toBeGreaterThan(2600);
+      }).toPass();
+      await expect(taskRow(page, 'Chore 5.')).toBeInViewport();
+    },
+  });
+  await expect(taskRows(page)).toContainText([/Chore [2-5]\d/, 'Chore 5.']);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await grip(page, 'Chore 5.').press('Enter');
+  await answer(page, 'Move to top');
+  await restartOnTasks(page);
+  await expect(taskRows(page).first()).toContainText('Chore 5.');
 });
 
 test('search looks in titles, notes and text, in Open and Done', async ({ page }) => {

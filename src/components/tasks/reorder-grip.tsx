@@ -17,7 +17,7 @@ function DragSource({ ref }: { ref: Ref<() => void> }) {
 export function ReorderGrip({ label, onTap }: { label: string; onTap(): void }) {
   const isTouched = useContext(IsTouchedContext);
   const drag = useRef<() => void>(null);
-  const touchedAtY = useRef<number | null>(null);
+  const touchedAtY = useRef(0);
 
   // On a touch and not on a press, which a key also makes: a row that is picked up with no finger
   // on it would never be put down.
@@ -29,8 +29,8 @@ export function ReorderGrip({ label, onTap }: { label: string; onTap(): void }) 
 
   // The grip travels with the pointer, so letting go of it after a drag also counts as a press.
   function tapUnlessDragged({ nativeEvent }: GestureResponderEvent) {
-    const startY = touchedAtY.current;
-    if (startY === null || Math.abs(nativeEvent.pageY - startY) < TAP_SLOP) onTap();
+    const isByKey = !nativeEvent.pageY;
+    if (isByKey || Math.abs(nativeEvent.pageY - touchedAtY.current) < TAP_SLOP) onTap();
   }
 
   return (
@@ -40,8 +40,7 @@ export function ReorderGrip({ label, onTap }: { label: string; onTap(): void }) 
         aria-label={label}
         className="h-14 w-11 items-center justify-center rounded-card"
         cancelable={false}
-        onPress={tapUnlessDragged}
-        onPressOut={() => setTimeout(() => (touchedAtY.current = null))}>
+        onPress={tapUnlessDragged}>
         <Icon name="reorder-two-outline" tone="secondary" />
       </Touchable>
     </View>

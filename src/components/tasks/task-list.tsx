@@ -8,6 +8,7 @@ import type { Task } from '@/domain/task';
 import { momentThatMatters } from '@/domain/task-due';
 import { GUTTER } from '@/styles/theme';
 import { TaskCard } from './task-card';
+import { useDragWindow } from './use-drag-window';
 import { IsTouchedContext, useReorderPan } from './use-reorder-pan';
 import { useSummaryLines } from './use-summary-lines';
 import { useTaskCommands } from './use-task-commands';
@@ -30,10 +31,12 @@ export function TaskList({ tasks, now }: { tasks: Task[]; now: LocalTime }) {
   const run = useTaskCommands();
   const summaryLineOf = useSummaryLines();
   const { pan, isTouched } = useReorderPan();
+  const dragWindow = useDragWindow();
   const list = useRef<FlatList<Task>>(null);
   useScrollToTop(list);
 
   function reorder({ from, to }: ReorderableListReorderEvent) {
+    dragWindow.narrow();
     const [moved, target] = [tasks[from], tasks[to]];
     if (!moved || !target) return;
     taskEditing.move(moved.id, target.id);
@@ -63,7 +66,7 @@ export function TaskList({ tasks, now }: { tasks: Task[]; now: LocalTime }) {
         panGesture={pan}
         initialNumToRender={4}
         maxToRenderPerBatch={3}
-        windowSize={4}
+        {...dragWindow.listProps}
       />
     </IsTouchedContext>
   );
