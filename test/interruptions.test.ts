@@ -3,8 +3,8 @@ import { launch, launchWithTasks, settle, slice } from './launch';
 
 const titlesOf = app =>
   app.tasks
-    .sorted(app.tasks.getState())
-    .map(task => task.title)
+    .getState()
+    .inOrder.map(task => task.title)
     .join(' ');
 
 /** Each change, from tasks titled "A B C". */

@@ -44,5 +44,5 @@ export async function launchWithTasks(texts: number | string[], device = createF
   const app = await launch(device);
   for (const source of sources.toReversed()) await slice(app, source);
   await settle();
-  return { device, app, sources, tasks: app.tasks.sorted(app.tasks.getState()) };
+  return { device, app, sources, tasks: app.tasks.getState().inOrder };
 }

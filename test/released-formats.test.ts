@@ -17,8 +17,8 @@ test('a store of format 1 opens whole', async () => {
   }
 
   const { tasks, screenshots, settings, disk } = await launch(device);
-  expect(tasks.sorted(tasks.getState())).toMatchObject(recordsOf('tasks'));
-  expect(screenshots.sorted(screenshots.getState())).toMatchObject(recordsOf('screenshots'));
+  expect(tasks.getState().inOrder).toMatchObject(recordsOf('tasks'));
+  expect(screenshots.getState().inOrder).toMatchObject(recordsOf('screenshots'));
   expect(settings.getState()).toMatchObject(formatOne['tearoff/settings']);
   expect(disk.health.getState().foundDamage).toBe(false);
 });

@@ -41,6 +41,11 @@ export async function openPackedFolder(place: keyof typeof DATABASES) {
     return extent && pack?.bytes.slice(...extent);
   }
 
+  function hasBytes(name: string): boolean {
+    const [start, end] = packs.get(name)?.extents.get(name) ?? [0, 0];
+    return end > start;
+  }
+
   function urlOf(name: string): string | undefined {
     const unlinked = !urls.has(name) && read(name);
     if (unlinked) urls.set(name, URL.createObjectURL(unlinked));
@@ -78,7 +83,7 @@ export async function openPackedFolder(place: keyof typeof DATABASES) {
     await store(filling);
   }
 
-  return { names: () => [...packs.keys()], read, urlOf, write, remove };
+  return { names: () => [...packs.keys()], read, hasBytes, urlOf, write, remove };
 }
 
 export async function erasePackedFolders() {

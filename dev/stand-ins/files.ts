@@ -45,6 +45,7 @@ export async function loadFiles(conditions: Conditions) {
         await slices.write([[name, blob]]);
         await standIn.discard(temporaryUri);
       },
+      hasBytes: slices.hasBytes,
       names: async () => slices.names(),
       remove: name => slices.remove([name]),
       removeAll: () => slices.remove(slices.names()),

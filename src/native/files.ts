@@ -5,6 +5,8 @@ export interface SliceFolder {
   /** Moves a temporary file in. Rejects an empty one. */
   keep(temporaryUri: string, name: string): Promise<void>;
   names(): Promise<string[]>;
+  /** False for a missing file, and for an empty one, which a power cut just after a save can leave. */
+  hasBytes(name: string): boolean;
   /** A file that is already gone is no error. */
   remove(name: string): Promise<void>;
   removeAll(): Promise<void>;
@@ -26,7 +28,7 @@ export interface FileReader {
 export interface Files {
   slices: SliceFolder;
   /** Reads a slice, or a temporary or picked file, whole. */
-  read(uri: string): Promise<Uint8Array>;
+  read(uri: string): Promise<Uint8Array<ArrayBuffer>>;
   /** The same in pieces, for a file too large for memory. */
   openReader(uri: string): Promise<FileReader>;
   /** Starts a temporary file, replacing any of that name. */

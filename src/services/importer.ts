@@ -23,8 +23,8 @@ export function createImporter(core: Core) {
 
   async function findHidden(listedIds: Set<string>, since: number, access: PhotoAccess) {
     const unlisted = screenshots
-      .sorted(screenshots.getState())
-      .filter(shot => shot.status !== 'deleted' && !listedIds.has(shot.assetId));
+      .getState()
+      .inOrder.filter(shot => shot.status !== 'deleted' && !listedIds.has(shot.assetId));
     const recent = unlisted.filter(shot => shot.createdAt >= since);
     const older = unlisted.filter(
       shot => isWatchingSliced && shot.createdAt < since && isSliced(shot, tasks.getState()),
@@ -39,7 +39,7 @@ export function createImporter(core: Core) {
     if (!tasks.getState().loaded || lifetime.hasEnded()) return;
     const now = device.now();
     const hasTasks = (shot: Screenshot) => tasksSlicedFrom(tasks.getState(), shot).length > 0;
-    const stored = screenshots.sorted(screenshots.getState());
+    const stored = screenshots.getState().inOrder;
     screenshots.remove(stored.filter(shot => isSpent(shot, now, hasTasks)).map(idOf));
   }
 

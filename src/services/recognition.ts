@@ -51,7 +51,7 @@ export function createRecognition({ device, tasks, lifetime }: Core) {
     },
     /** Takes up every task that is still waiting: after a restart, a recovery or an import. */
     resume(): void {
-      for (const task of tasks.sorted(tasks.getState())) {
+      for (const task of tasks.getState().inOrder) {
         if (task.ocrState === 'pending') waiting.push(task.id);
       }
       void work();

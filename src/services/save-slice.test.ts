@@ -53,10 +53,7 @@ test('the toggle at the latest save decides, and each new task goes on top', asy
   const second = await slice(app, source, { markOriginal: false });
   expect(status()).toBe('sliced');
   expect(app.screenshots.get(source.assetId).markedAt).toBeNull();
-  expect(app.tasks.sorted(app.tasks.getState()).map(task => task.id)).toEqual([
-    second.id,
-    first.id,
-  ]);
+  expect(app.tasks.getState().inOrder.map(task => task.id)).toEqual([second.id, first.id]);
 });
 
 test.each(['keep ', 'set tearoff/tasks/'])(

@@ -36,10 +36,3 @@ export async function removeSliceFiles(files: Files, id: string): Promise<void> 
   await files.slices.remove(sliceFileName(id));
   await files.slices.remove(thumbnailFileName(id));
 }
-
-/** A power cut just after a save can leave a file with its name but none of its bytes. */
-export async function isIntact(files: Files, name: string): Promise<boolean> {
-  const file = await files.openReader(files.slices.uriOf(name)).catch(() => null);
-  file?.close();
-  return !!file?.size;
-}

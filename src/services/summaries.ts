@@ -15,7 +15,7 @@ function withinTimeout(answer: Promise<string>): Promise<string> {
 export function createSummaries({ device: { summarizer }, tasks, settings }: Core) {
   return {
     start(): void {
-      const cutOff = tasks.sorted(tasks.getState()).filter(task => task.summaryState === 'pending');
+      const cutOff = tasks.getState().inOrder.filter(task => task.summaryState === 'pending');
       tasks.put(cutOff.map(withoutPendingSummary));
     },
 

@@ -7,7 +7,7 @@ import { killable } from '../../test/killable';
 import { launch, settle, slice } from '../../test/launch';
 import type { App } from './create-app';
 
-const all = ({ tasks }: App) => tasks.sorted(tasks.getState());
+const all = ({ tasks }: App) => tasks.getState().inOrder;
 const openIds = (app: App) => all(app).flatMap(task => (task.status === 'open' ? task.id : []));
 const lettered = (ids: string) => [...ids].map((id, sortIndex) => aTask({ id, sortIndex }));
 

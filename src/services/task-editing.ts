@@ -28,7 +28,7 @@ export function createTaskEditing({ device, tasks, dates }: Core) {
     },
     /** Puts a task where another one is, which gives way towards the place that was left. */
     move(id: string, targetId: string): void {
-      const sorted = tasks.sorted(tasks.getState());
+      const sorted = tasks.getState().inOrder;
       const from = sorted.findIndex(task => task.id === id);
       const to = sorted.findIndex(task => task.id === targetId);
       if (from >= 0 && to >= 0 && from !== to) tasks.put(reindexedByMove(sorted, from, to));

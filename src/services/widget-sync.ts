@@ -11,7 +11,7 @@ export function createWidgetSync({ device, tasks, lifetime }: Core) {
   let shown: Task | undefined;
   let pause: ReturnType<typeof setTimeout> | undefined;
 
-  const topTask = () => tasks.sorted(tasks.getState()).find(task => task.status === 'open');
+  const topTask = () => tasks.getState().inOrder.find(task => task.status === 'open');
 
   async function publish(): Promise<void> {
     if (lifetime.hasEnded()) return;

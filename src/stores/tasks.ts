@@ -26,7 +26,7 @@ export function createTasksStore(disk: Disk) {
       if (task) tasks.put([{ ...task, ...changes }]);
     },
     /** The sort index that puts a task above all others. */
-    nextTopIndex: () => Math.floor(tasks.sorted(tasks.getState())[0]?.sortIndex ?? 1) - 1,
+    nextTopIndex: () => Math.floor(tasks.getState().inOrder[0]?.sortIndex ?? 1) - 1,
   };
 }
 

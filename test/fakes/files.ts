@@ -37,6 +37,7 @@ export function createFakeFiles(writes: Writes) {
         temporary.delete(uri);
       },
       names: async () => [...kept.keys()],
+      hasBytes: name => !!kept.get(name)?.length,
       remove,
       async removeAll() {
         for (const name of [...kept.keys()]) await remove(name);

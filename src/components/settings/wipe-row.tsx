@@ -12,8 +12,8 @@ export function WipeRow() {
     await tasks.load();
     const taskCount = tasks.getState().byId.size;
     const decided = screenshots
-      .sorted(screenshots.getState())
-      .filter(({ status }) => status !== 'new' && status !== 'deleted');
+      .getState()
+      .inOrder.filter(({ status }) => status !== 'new' && status !== 'deleted');
     return (
       `This permanently deletes ${countOf(taskCount, 'task')}, ${countOf(taskCount, 'slice')}, ` +
       `your choices for ${countOf(decided.length, 'screenshot')} and your settings. ` +

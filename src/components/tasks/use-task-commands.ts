@@ -37,7 +37,7 @@ export function useTaskCommands(): RunCommand {
   const deleteTask = useDeleteTask();
 
   return useMemo(() => {
-    const targetsOf = (task: Task) => moveTargets(tasks.sorted(tasks.getState()), task);
+    const targetsOf = (task: Task) => moveTargets(tasks.getState().inOrder, task);
 
     function move(task: Task, where: Move) {
       const target = targetsOf(task)[where];

@@ -17,7 +17,7 @@ export function useTaskLists() {
 
   useEffect(() => {
     async function prepareSearch() {
-      for (const batch of inBatches(tasks.sorted(tasks.getState()), TASKS_INDEXED_PER_TURN)) {
+      for (const batch of inBatches(tasks.getState().inOrder, TASKS_INDEXED_PER_TURN)) {
         await yieldToScreen();
         if (lifetime.hasEnded()) return;
         batch.forEach(foldedTextOf);
@@ -29,7 +29,7 @@ export function useTaskLists() {
   return useMemo(() => {
     const open: Task[] = [];
     const done: Task[] = [];
-    for (const task of tasks.sorted(state)) (task.status === 'open' ? open : done).push(task);
+    for (const task of state.inOrder) (task.status === 'open' ? open : done).push(task);
     return { loaded: state.loaded, open, done };
-  }, [tasks, state]);
+  }, [state]);
 }

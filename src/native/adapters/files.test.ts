@@ -20,6 +20,14 @@ describe('slices', () => {
     expect(await files.slices.names()).toEqual([]);
   });
 
+  test('neither a missing file nor an empty one has bytes', () => {
+    disk.write('document/slices/whole.jpg', 'pixels');
+    disk.write('document/slices/empty.jpg', '');
+    expect(['whole.jpg', 'empty.jpg', 'gone.jpg'].filter(files.slices.hasBytes)).toEqual([
+      'whole.jpg',
+    ]);
+  });
+
   test('removing what is gone is no error', async () => {
     await files.slices.removeAll();
     await files.slices.keep(rendered(), 'a.jpg');

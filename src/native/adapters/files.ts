@@ -23,6 +23,8 @@ const slices: SliceFolder = {
   // Directory.list() would block while it makes a native object for each of thousands of files.
   names: async () => (sliceFolder().exists ? readDirectoryAsync(SLICES_URI) : []),
 
+  hasBytes: name => fileIn(sliceFolder(), name).size > 0,
+
   remove: async name => removeIfThere(fileIn(sliceFolder(), name)),
   removeAll: async () => removeIfThere(sliceFolder()),
 };

@@ -32,7 +32,7 @@ test('export, wipe and import gives the same tasks and bytes, and no deletion ma
   expect(device.files.kept).toEqual(files);
   expect(device.files.temporary.size).toBe(0);
   const restarted = await launch(device);
-  expect(restarted.tasks.sorted(restarted.tasks.getState())).toEqual(tasks);
+  expect(restarted.tasks.getState().inOrder).toEqual(tasks);
   expect(restarted.screenshots.get(sources[0].assetId).status).toBe('new');
 });
 
@@ -40,7 +40,7 @@ test('a backup that another tool packed again imports the same', async () => {
   const { app, device, tasks } = await launchWithTasks(2);
   const other = await launch(createFakeDevice());
   await importInto(other, zipSync(unzipSync(await exportFrom(app))));
-  expect(other.tasks.sorted(other.tasks.getState())).toEqual(tasks);
+  expect(other.tasks.getState().inOrder).toEqual(tasks);
   expect(other.device.files.kept).toEqual(device.files.kept);
 });
 

@@ -1,4 +1,5 @@
-import { strToU8, Zip, ZipPassThrough } from 'fflate';
+import { buf as checksumOf } from 'crc-32';
+import { strToU8, Zip, type ZipInputFile } from 'fflate';
 import {
   BACKUP_FORMAT,
   BACKUP_LIMITS,
@@ -25,10 +26,16 @@ function zipInto(writer: FileWriter) {
     writer.write(chunk);
   });
   return {
-    add(path: string, bytes: Uint8Array): void {
-      const entry = new ZipPassThrough(path);
+    add(path: string, bytes: Uint8Array<ArrayBuffer>): void {
+      // The checksum is nearly all of an export's time, and fflate's own is slower.
+      const entry: ZipInputFile = {
+        filename: path,
+        size: bytes.length,
+        crc: checksumOf(bytes),
+        compression: 0,
+      };
       zip.add(entry);
-      entry.push(bytes, true);
+      entry.ondata?.(null, bytes, true);
     },
     end: () => zip.end(),
   };
@@ -40,7 +47,7 @@ export async function exportBackup(
   onProgress: OnProgress,
 ): Promise<string> {
   const { files } = device;
-  const all = tasks.sorted(tasks.getState());
+  const all = tasks.getState().inOrder;
   if (all.length > MAX_BACKUP_TASKS) throw tooLarge();
   const present = new Set(await files.slices.names());
   const names = all.flatMap(fileNamesOf).filter(name => present.has(name));

@@ -3,7 +3,6 @@ import { withoutPendingSummary } from '@/domain/summary';
 import { isBareRecovery, type Task } from '@/domain/task';
 import type { PickedFile } from '@/native/pickers';
 import type { Core } from '../core';
-import { isIntact } from '../slice-storage';
 import { openBackupFile } from './backup-file';
 import { forEachFile, type OnProgress } from './progress';
 
@@ -55,9 +54,8 @@ export async function importBackup(
   const reader = await files.openReader(picked.uri);
   try {
     const backup = await openBackupFile(reader, picked.name);
-    const present = new Set(await files.slices.names());
     await forEachFile(backup.tasks.flatMap(fileNamesOf), onProgress, async name => {
-      if (present.has(name) && (await isIntact(files, name))) return;
+      if (files.slices.hasBytes(name)) return;
       const bytes = await backup.readFile(name);
       if (bytes) await unpack(name, bytes);
     });

@@ -1,4 +1,5 @@
-import { inflateSync, strFromU8, ZipPassThrough } from 'fflate';
+import { buf as checksumOf } from 'crc-32';
+import { inflateSync, strFromU8 } from 'fflate';
 import type { FileReader } from '@/native/files';
 
 // fflate's streaming reader finds an entry's end by scanning for a signature, which a JPEG can hold
@@ -28,13 +29,6 @@ async function readFields(file: FileReader, offset: number, length: number) {
   };
 }
 
-function checksumOf(bytes: Uint8Array): number {
-  const counter = new ZipPassThrough('');
-  counter.ondata = () => {};
-  counter.push(bytes, true);
-  return counter.crc >>> 0;
-}
-
 /** A zip's entries by path, or null if the file has no index of a sane size. */
 export async function readZipIndex(
   file: FileReader,
@@ -62,7 +56,7 @@ export async function readZipIndex(
         const packed = (await readFields(file, start, packedSize)).bytes;
         const isDeflated = index.short(at + 10) === DEFLATED;
         const bytes = isDeflated ? inflateSync(packed, { out: new Uint8Array(size) }) : packed;
-        if (checksumOf(bytes) !== index.long(at + 16)) throw new Error('Wrong checksum');
+        if (checksumOf(bytes) >>> 0 !== index.long(at + 16)) throw new Error('Wrong checksum');
         return bytes;
       },
     };

@@ -5,7 +5,6 @@ import type { FileIdentity } from '@/domain/screenshot';
 import type { Task } from '@/domain/task';
 import { tasksSlicedFrom, type TasksState } from '@/stores/tasks';
 import type { Core } from '../core';
-import { isIntact } from '../slice-storage';
 
 /** By task id. Null until the slices folder has been read. */
 type HasFile = ReadonlyMap<string, boolean> | null;
@@ -48,7 +47,7 @@ export function createSliceAudit({ device, tasks, removals, withSlices }: Core) 
     const names = new Set(await device.files.slices.names());
     const lastCopies = aboutToGo.flatMap(file => tasksSlicedFrom(tasks.getState(), file));
     for (const name of [...emptyNames, ...lastCopies.map(task => task.sliceUri)]) {
-      if (await isIntact(device.files, name)) emptyNames.delete(name);
+      if (device.files.slices.hasBytes(name)) emptyNames.delete(name);
       else emptyNames.add(name);
     }
     emptyNames.forEach(name => names.delete(name));

@@ -27,7 +27,7 @@ export function createCandidateLists(core: Core, scans: ScanStore) {
   function inSight(): readonly Screenshot[] {
     const { access } = library.getState();
     const { finishedUnder, hiddenIds } = scans.getState();
-    const stored = screenshots.sorted(screenshots.getState());
+    const stored = screenshots.getState().inOrder;
     // Until a scan says otherwise, full access sees all that is stored, and any other none of it.
     if (finishedUnder !== access) return access === 'full' ? stored : [];
     return hiddenIds.size === 0 ? stored : stored.filter(shot => !hiddenIds.has(shot.assetId));

@@ -1,7 +1,7 @@
 import type { ZodType } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import { withChanges } from '@/domain/sorted-list';
 import { inBatches, yieldToScreen } from '@/domain/turns';
-import { derived } from '../derived';
 import type { Codec, Disk } from './disk';
 import { KEY_PREFIX } from './keys';
 
@@ -9,6 +9,7 @@ export interface CollectionState<Item> {
   loaded: boolean;
   /** A record keeps its identity until it changes, so untouched rows don't render. */
   byId: ReadonlyMap<string, Item>;
+  inOrder: readonly Item[];
 }
 
 interface CollectionOptions<Item> {
@@ -32,6 +33,7 @@ export function createStoredCollection<Item>(disk: Disk, options: CollectionOpti
   const { setState, ...store } = createStore<CollectionState<Item>>(() => ({
     loaded: false,
     byId: new Map(),
+    inOrder: [],
   }));
   const shards = new Map<string, Map<string, Item>>();
   const loadedFrom = new Map<string, string>();
@@ -79,10 +81,15 @@ export function createStoredCollection<Item>(disk: Disk, options: CollectionOpti
 
   function show(items: readonly Item[], removedIds: readonly string[] = []): void {
     if (items.length + removedIds.length === 0) return;
-    const byId = new Map(store.getState().byId);
+    const before = store.getState();
+    const byId = new Map(before.byId);
     items.forEach(item => byId.set(idOf(item), item));
     removedIds.forEach(id => byId.delete(id));
-    setState({ byId });
+
+    const ids = [...new Set([...items.map(idOf), ...removedIds])];
+    const leaving = ids.flatMap(id => before.byId.get(id) ?? []);
+    const arriving = ids.flatMap(id => byId.get(id) ?? []);
+    setState({ byId, inOrder: withChanges(before.inOrder, leaving, arriving, compare) });
   }
 
   async function readShards(): Promise<void> {
@@ -91,9 +98,12 @@ export function createStoredCollection<Item>(disk: Disk, options: CollectionOpti
       if (index > 0) await yieldToScreen();
       await disk.load(batch, codec);
     }
-    // Held in order, so that later sorts have almost nothing to move.
     const items = [...shards.values()].flatMap(shard => [...shard.values()]).sort(compare);
-    setState({ loaded: true, byId: new Map(items.map(item => [idOf(item), item])) });
+    setState({
+      loaded: true,
+      inOrder: items,
+      byId: new Map(items.map(item => [idOf(item), item])),
+    });
   }
 
   let loading: Promise<void> | undefined;
@@ -103,10 +113,6 @@ export function createStoredCollection<Item>(disk: Disk, options: CollectionOpti
     /** Reads the records on the first call; any call resolves once they are in. */
     load: () => (loading ??= readShards()),
     get: (id: string) => store.getState().byId.get(id),
-    /** A selector for every record, in order. */
-    sorted: derived(({ byId }: CollectionState<Item>): readonly Item[] =>
-      [...byId.values()].sort(compare),
-    ),
     /** Shows the records at once, and stores them in the background. */
     put(items: readonly Item[]): void {
       stage(items);
