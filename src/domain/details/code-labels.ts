@@ -4,7 +4,7 @@ import { anyOf, LETTER, matchesOf, oneLine, pattern, upTo, words } from './text'
 /** Words that say by themselves that a code follows. */
 const CODE_WORD = anyOf(`
   [${LETTER}]{0,16}code otp pin m?tan pnr locator ref reference confirmation conf voucher coupon
-  promo combination keypad buzzer token iban bic swift bsb awb utr crn rma referenz
+  promo combination combo(?=~is) keypad buzzer token iban bic swift bsb awb utr crn rma referenz
   verwendungszweck aktenzeichen kassenzeichen gutschein r[ée]f[ée]rence réf c[óo]digo
   refer[eê]ncia localizador cup[óo][nm] (?:betalings)?kenmerk referentie codice riferimento
   [${LETTER}]{0,12}kod ocr

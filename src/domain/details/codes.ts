@@ -23,6 +23,11 @@ const BEFORE_LABEL = pattern`(?<![\w-])((?:[a-z]{1,3}-)?\d{3}[ -]\d{3}|[a-z\d-]{
 // "Use 482913 to sign in"
 const TO_ENTER = pattern`\b((?:use|enter|quote|show)\s)(\d{4,8}|[a-z]{2,12}\d[a-z\d]{1,8})
   (?=\s(?:to|at|for|when|on)\s|\.(?:\s|$))`;
+// "Show this at the counter: 7F3K9Q", "20% off with SPRING20"
+const POINTED_OUT = pattern`(\b(?:use|enter|quote|show|give)\sthis[a-z ]{0,30}:\s|\boff\s[a-z ]{0,24}?(?:with|using)\s)
+  (\d{4,8}|(?=\d*[a-z]+\d)[a-z\d]{5,16})(?![\w%/-]|[.,]\d)`;
+// The sender's mark in "G-583920", which isn't typed in.
+const SENDER_MARK = /^[A-Z]{1,2}-(?=\d{5,8}$)/;
 const ALONE_ON_LINE = /(?<=^#?)(?:[A-Z\d][A-Z\d-]{3,24}|\d{3} \d{3}|\d(?: \d){3,7})(?= ?$)/m;
 
 // A date, a sum, a time or quantity, or the last digits of a hidden number.
@@ -45,9 +50,11 @@ export function findCodes(text: string): Found[] {
     ...findByShape(text),
     ...labels.flatMap(label => nextTo(text, label)),
     ...labels.flatMap(label => inSentenceOf(text, label)),
-    ...matchesOf(text, TO_ENTER).map(({ start, groups: [verb = '', value = ''] }) =>
-      code(value, start + verb.length, 'Code'),
-    ),
+    ...[TO_ENTER, POINTED_OUT]
+      .flatMap(rule => matchesOf(text, rule))
+      .map(({ start, groups: [verb = '', value = ''] }) =>
+        code(value, start + verb.length, 'Code'),
+      ),
   ]);
   if (codes.length === 0) return apartFrom(text, labels);
   return rankBy(codes, ({ label = '' }) => Number(IS_TYPED_IN.test(label)));
@@ -58,6 +65,12 @@ function nextTo(text: string, label: Label): Found[] {
   const name = text.slice(label.start, label.end);
   const endsSentence = /^\.\s/.test(gap) && !/(r[eé]f|no|nr|conf|acct)$/i.test(name);
   if (endsSentence) return [];
+
+  // In "RX-20931" the label's capitals are the start of the code.
+  const [prefix] = (gap === '-' && /\b[A-Z]{2,3}$/.exec(name)) || [''];
+  if (prefix && !IS_TYPED_IN.test(prefix) && looksLikeCode(value, 3)) {
+    return [code(`${prefix}-${value}`, label.end - prefix.length, 'Reference')];
+  }
 
   const isPointedAt = /[:#="“°º]|nr|no/i.test(gap) || /use $/i.test(upTo(text, label.start, 4));
   let isCode = looksLikeCode(value, isPointedAt || label.says === 'code' ? 3 : 4);
@@ -77,7 +90,9 @@ function inSentenceOf(text: string, label: Label): Found[] {
   if (label.says === 'thing') return [];
   const [sentence = '', earlier = ''] = BEFORE_LABEL.exec(upTo(text, label.start, 70)) ?? [];
   if (looksLikeCode(earlier, 4)) {
-    return [code(earlier, label.start - sentence.length, nameOf(text, label))];
+    const found = code(earlier, label.start - sentence.length, nameOf(text, label));
+    const isSignIn = /verif|confirm|security/i.test(found.label ?? '');
+    return [isSignIn ? { ...found, value: found.value.replace(SENDER_MARK, '') } : found];
   }
 
   const { gap, value, start } = valueAfter(text, label, LATER_IN_SENTENCE);

@@ -4,7 +4,7 @@ import type { Found } from './detail';
 import { matchesOf, pattern, upTo, words } from './text';
 
 const LABEL = words(`
-  pass(?:word|wort|phrase) pwd? pass(?=:) kennwort mot~de~passe mdp contrase[ñn]a clave wachtwoord
+  pass(?:word|wort|phrase) pwd? pass(?=:) key(?=:) kennwort mot~de~passe mdp contrase[ñn]a clave wachtwoord
   senha l[öo]senord (?:network|security|wi~?fi|wpa2?)~(?:key|pass) (?:wlan|netzwerk)-?schl[üu]ssel
 `);
 const PASSWORD = pattern`(?<![?&/=._-])(${LABEL})
@@ -28,7 +28,10 @@ export function findPasswords(text: string): Found[] {
     const value = word.replace(/[.,]$/, '');
     if (gap === '' || NOT_A_PASSWORD.test(value)) return [];
 
-    const isPointedAt = /[:=] ?$/.test(gap) || WIFI.test(upTo(text, start, 90));
+    const isAboutWifi = WIFI.test(upTo(text, start, 90));
+    if (/^key$/i.test(name) && !isAboutWifi) return [];
+
+    const isPointedAt = /[:=] ?$/.test(gap) || isAboutWifi;
     const endsSentence = lineEnd !== undefined || (value !== word && gap.trim() !== '');
     const isPassword = NO_PLAIN_WORD.test(value) || (isPointedAt && endsSentence);
     return isPassword ? [code(value, start, nameOf(text, label))] : [];
