@@ -32,9 +32,9 @@ const onPlatform = (platform, ignored = []) => ({
 module.exports = {
   // With a cold cache, React Native is transpiled as the first test that renders reaches it.
   testTimeout: 240_000,
-  // The pure rules and the prebuild have no platform of their own, so they run once.
+  // The pure rules and the checks of the source have no platform of their own, so they run once.
   projects: [
     onPlatform('ios'),
-    onPlatform('android', ['<rootDir>/src/domain/', '<rootDir>/plugins/']),
+    onPlatform('android', ['<rootDir>/src/domain/', '<rootDir>/plugins/', 'worklets.test']),
   ],
 };
