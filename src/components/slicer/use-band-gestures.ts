@@ -35,7 +35,11 @@ export function useBandGestures(slicing: Slicing | null, viewport: Viewport) {
   useEffect(() => () => drag.set(null), [drag]);
 
   return useMemo(() => {
-    if (!slicing) return Gesture.Tap().enabled(false);
+    if (!slicing) {
+      // The same shape as below: a detector that attaches twice in one tick throws.
+      const idle = [Gesture.Pan(), Gesture.Pan(), Gesture.Tap()];
+      return Gesture.Race(...idle.map(gesture => gesture.enabled(false)));
+    }
     const { editor, shown, resting } = slicing;
     const { layout, offset, jumpTo } = viewport;
     const { hold, startDrag, endDrag, takeBlockAt } = editor;
