@@ -14,6 +14,7 @@ import { createSaveSlice } from './save-slice';
 import { createSummaries } from './summaries';
 import { createTaskEditing } from './task-editing';
 import { createTaskRemoval } from './task-removal';
+import { startWarmUp } from './warm-up';
 import { createWidgetSync } from './widget-sync';
 import { wipeData } from './wipe';
 
@@ -34,7 +35,7 @@ export function createApp(device: Device) {
     saveSlice: createSaveSlice(core, decide, recognition),
     deletion: createDeletion(core),
     taskEditing: createTaskEditing(core),
-    taskRemoval: createTaskRemoval(core),
+    taskRemoval: createTaskRemoval(core, decide),
     calendarEvents: createCalendarEvents(core),
     summaries: createSummaries(core),
     widgetSync: createWidgetSync(core),
@@ -73,6 +74,7 @@ export function createApp(device: Device) {
       .then(services.recovery.run)
       .catch(() => {});
     recognition.resume();
+    startWarmUp(core);
   }
 
   async function stop(): Promise<void> {

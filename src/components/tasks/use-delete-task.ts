@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useApp } from '@/components/app-context';
 import { notify, notifyFailure, useOverlays } from '@/components/ui';
 import { isSameFile, type Screenshot } from '@/domain/screenshot';
-import type { Task } from '@/domain/task';
+import { sourceOf, type Task } from '@/domain/task';
 import type { App } from '@/services/create-app';
 import { tasksSlicedFrom } from '@/stores/tasks';
 import { quotedTitle } from './quoted-title';
@@ -11,7 +11,8 @@ type Overlays = ReturnType<typeof useOverlays>;
 
 /** The original that would wait for deletion with nothing saved of it, and the job not yet done. */
 function strandedOriginal({ screenshots, tasks }: App, task: Task): Screenshot | null {
-  const source = { assetId: task.sourceAssetId ?? '', fileName: task.sourceFileName ?? '' };
+  const source = sourceOf(task);
+  if (!source) return null;
   const shot = screenshots.get(source.assetId);
   const isPending = shot?.status === 'pendingDeletion' && isSameFile(shot, source);
   const isLastSlice = tasksSlicedFrom(tasks.getState(), source).length === 1;
@@ -32,12 +33,14 @@ function confirmDeletion(overlays: Overlays, task: Task, warning: string, offers
 }
 
 const ONLY_COPY = ' The original screenshot is gone, so this slice is the only copy.';
+const PERHAPS_ONLY_COPY = ' It may be the only copy.';
 const LAST_SLICE = ' It is the last slice of a screenshot that is waiting to be deleted too.';
 
 async function deleteTask(app: App, overlays: Overlays, task: Task): Promise<void> {
-  const isOnlyCopy = (await app.deletion.originalOf(task)).state === 'gone';
-  const stranded = isOnlyCopy ? null : strandedOriginal(app, task);
-  const warning = isOnlyCopy ? ONLY_COPY : stranded ? LAST_SLICE : '';
+  const { state } = await app.deletion.originalOf(task);
+  const stranded = state === 'gone' ? null : strandedOriginal(app, task);
+  const doubt = state === 'unknown' || task.recovered ? PERHAPS_ONLY_COPY : '';
+  const warning = state === 'gone' ? ONLY_COPY : stranded ? LAST_SLICE : doubt;
   const answer = await confirmDeletion(overlays, task, warning, stranded !== null);
   if (!answer) return;
 
@@ -51,9 +54,7 @@ async function deleteTask(app: App, overlays: Overlays, task: Task): Promise<voi
       destructive: true,
     }));
 
-  // The mark is lifted first, so that an interruption can't cost both copies.
-  if (stranded && answer === 'restore') app.decide([stranded], 'new');
-  await app.taskRemoval.remove(task.id);
+  await app.taskRemoval.remove(task.id, answer === 'restore' ? stranded : null);
   notify(answer === 'restore' ? 'Task deleted. Its original stays in Photos.' : 'Task deleted');
 
   if (!removesEvent) return;

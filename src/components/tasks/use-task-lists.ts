@@ -1,30 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useApp } from '@/components/app-context';
 import type { Task } from '@/domain/task';
-import { foldedTextOf } from '@/domain/task-search';
-import { inBatches, yieldToScreen } from '@/domain/turns';
-
-const TASKS_INDEXED_PER_TURN = 40;
 
 const ignoreChanges = () => () => {};
 
 /** Open and Done, in order. Behind another screen they stand still, so typing there costs nothing. */
 export function useTaskLists() {
-  const { tasks, lifetime } = useApp();
+  const { tasks } = useApp();
   const subscribe = useIsFocused() ? tasks.subscribe : ignoreChanges;
   const state = useSyncExternalStore(subscribe, tasks.getState);
-
-  useEffect(() => {
-    async function prepareSearch() {
-      for (const batch of inBatches(tasks.getState().inOrder, TASKS_INDEXED_PER_TURN)) {
-        await yieldToScreen();
-        if (lifetime.hasEnded()) return;
-        batch.forEach(foldedTextOf);
-      }
-    }
-    if (state.loaded) void prepareSearch();
-  }, [tasks, lifetime, state.loaded]);
 
   return useMemo(() => {
     const open: Task[] = [];
