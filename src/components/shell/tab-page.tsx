@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton, Label } from '@/components/ui';
 import { PageFrame, type PageProps } from './page-frame';
@@ -11,8 +11,18 @@ interface TabPageProps extends PageProps {
   actions?: ReactNode;
 }
 
-export function TabPage({ title, subtitle, actions, ...page }: TabPageProps) {
+const SettingsButton = memo(function SettingsButton() {
   const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="settings-outline"
+      label="Settings"
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+});
+
+export function TabPage({ title, subtitle, actions, ...page }: TabPageProps) {
   const header = (
     <View className="pb-2 pl-4 pr-3 pt-2">
       <View className="flex-row items-center">
@@ -21,11 +31,7 @@ export function TabPage({ title, subtitle, actions, ...page }: TabPageProps) {
         </Label>
         <View className="flex-row items-center gap-0.5">
           {actions}
-          <IconButton
-            icon="settings-outline"
-            label="Settings"
-            onPress={() => navigation.navigate('Settings')}
-          />
+          <SettingsButton />
         </View>
       </View>
       <Label

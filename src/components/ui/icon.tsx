@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { type ColorName, usePalette } from '@/styles/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -10,6 +11,6 @@ interface IconProps {
 }
 
 /** Decoration only: whatever holds an icon carries the words. */
-export function Icon({ name, size = 22, tone = 'ink' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 22, tone = 'ink' }: IconProps) {
   return <Ionicons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 const VARIANTS = {
@@ -29,7 +30,12 @@ interface LabelProps extends TextProps {
 }
 
 /** All of the app's text. It follows the system's text size up to double. */
-export function Label({ variant = 'body', tone = 'ink', className = '', ...props }: LabelProps) {
+export const Label = memo(function Label({
+  variant = 'body',
+  tone = 'ink',
+  className = '',
+  ...props
+}: LabelProps) {
   return (
     <Text
       maxFontSizeMultiplier={2}
@@ -37,4 +43,4 @@ export function Label({ variant = 'body', tone = 'ink', className = '', ...props
       {...props}
     />
   );
-}
+});
