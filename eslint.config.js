@@ -45,8 +45,12 @@ module.exports = defineConfig([
         },
         {
           selector:
-            'JSXOpeningElement:not([name.name=/^(View|Text|TextInput|Pressable|ScrollView|Label|Touchable)$/]) > JSXAttribute[name.name=/[cC]lassName$/]',
+            'JSXOpeningElement:not([name.name=/^(View|Text|TextInput|Pressable|ScrollView|Label|Touchable|Spoken)$/]) > JSXAttribute[name.name=/[cC]lassName$/]',
           message: "On a phone, classes reach only React Native's own components. Use style.",
+        },
+        {
+          selector: 'JSXAttribute:matches([name.name="aria-live"], [value.value="alert"])',
+          message: 'A phone announces nothing for this. Use Spoken.',
         },
         { selector: 'Literal[regex.flags=/v/]', message: 'Hermes has no regex flag v.' },
         {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { SwipeRow } from 'react-native-swipe-list-view';
 import { aTask } from '../../test/a-task';
 import { createFakeDevice } from '../../test/fake-device';
 import { launch, settle } from '../../test/launch';
@@ -50,6 +51,16 @@ it("a screen reader's actions reorder, finish and delete, and no untouched row r
   await fire(screen.getByText('Delete'), 'press');
   expect(rows()).toEqual(['Parcel']);
   expect(mockRendered).toEqual(['task-Tickets']);
+});
+
+it("the list doesn't scroll during a swipe, or it would take the touch", async () => {
+  const { props: row } = screen.UNSAFE_getAllByType(SwipeRow)[0];
+  act(() => row.swipeGestureBegan());
+  expect(screen.getByTestId('tasks-list')).toHaveProp('scrollEnabled', false);
+
+  row.onRowClose();
+  await act(() => jest.advanceTimersByTimeAsync(1));
+  expect(screen.getByTestId('tasks-list')).toHaveProp('scrollEnabled', true);
 });
 
 it('iOS alone needs a field to select a part of the text', async () => {

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { type Control, useController, useForm } from 'react-hook-form';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { useApp } from '@/components/app-context';
-import { Label } from '@/components/ui';
+import { Label, Spoken } from '@/components/ui';
 import { NOTE_LIMIT, type Task, TITLE_LIMIT } from '@/domain/task';
 import { limitEdit } from '@/domain/text-edit';
 import { usePalette } from '@/styles/theme';
@@ -60,9 +60,11 @@ function Field({ control, name, limit, stored, onEdit, ...input }: FieldProps) {
         }}
       />
       {isEditing && value.length >= limit * SHOWS_COUNT_FROM && (
-        <Label aria-live="polite" variant="tag" tone="secondary" className="pb-1 text-right">
-          {value.length} of {limit}
-        </Label>
+        <Spoken text={value.length < limit ? '' : 'No room for more'}>
+          <Label variant="tag" tone="secondary" className="pb-1 text-right">
+            {value.length} of {limit}
+          </Label>
+        </Spoken>
       )}
     </View>
   );

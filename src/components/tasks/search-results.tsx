@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
-import { EmptyMessage, Label } from '@/components/ui';
+import { EmptyMessage, Label, Spoken } from '@/components/ui';
 import type { Task } from '@/domain/task';
 import { matchedLine, searchTasks, searchWords } from '@/domain/task-search';
 import { SearchResult } from './search-result';
@@ -26,16 +26,20 @@ export const SearchResults = memo(function SearchResults({
   const list = useRef<FlashListRef<Task>>(null);
   const words = searchWords(query);
   const [inOpen, inDone] = [searchTasks(open, words), searchTasks(done, words)];
+  const tally =
+    words.length > 0
+      ? `Found ${inOpen.length} open · ${inDone.length} done`
+      : 'All tasks, open and done';
 
   useEffect(() => list.current?.scrollToTop({ animated: false }), [query]);
 
   return (
     <>
-      <Label aria-live="polite" variant="smallStrong" tone="secondary" className="px-4 py-2.5">
-        {words.length > 0
-          ? `Found ${inOpen.length} open · ${inDone.length} done`
-          : 'All tasks, open and done'}
-      </Label>
+      <Spoken text={tally} className="px-4 py-2.5">
+        <Label variant="smallStrong" tone="secondary">
+          {tally}
+        </Label>
+      </Spoken>
       <FlashList
         ref={list}
         data={inOpen.concat(inDone)}

@@ -21,10 +21,11 @@ interface TaskCardProps {
   summaryLine: string;
   now: LocalTime;
   run: RunCommand;
+  onSwipingChange(isSwiping: boolean): void;
 }
 
 export const TaskCard = memo(function TaskCard(props: TaskCardProps) {
-  const { task, summaryLine, now, run } = props;
+  const { task, summaryLine, now, run, onSwipingChange } = props;
   const { due, urgency } = briefDue(task, now, useApp().dates);
   const lines = useWindowDimensions().fontScale > LARGE_TEXT ? 2 : 1;
   const spokenDue = due && `${urgency === 'overdue' ? 'overdue since' : 'due'} ${due}`;
@@ -45,7 +46,10 @@ export const TaskCard = memo(function TaskCard(props: TaskCardProps) {
     <SwipeActions
       right={{ ...TOGGLES[task.status], onSwipe: () => run('toggle', task) }}
       left={{ title: 'Delete', icon: 'trash-outline', onSwipe: () => run('delete', task) }}
-      onSwipingChange={value => (isSwiping.current = value)}>
+      onSwipingChange={value => {
+        isSwiping.current = value;
+        onSwipingChange(value);
+      }}>
       <View
         testID={`task-${task.id}`}
         className="select-none rounded-card bg-card [touch-action:pan-y]">
@@ -80,7 +84,9 @@ export const TaskCard = memo(function TaskCard(props: TaskCardProps) {
         </Touchable>
         {/* Laid over the card, as a screen reader can't reach a button inside another. */}
         <View pointerEvents="box-none" className="absolute inset-0">
-          <View pointerEvents="none" className="mx-2 mt-2" style={pictureShape} />
+          <View pointerEvents="none" className="px-2 pt-2">
+            <View className="w-full" style={pictureShape} />
+          </View>
           <View pointerEvents="box-none" className="flex-1 flex-row items-center justify-between">
             <DoneButton task={task} run={runUnlessSwiping} />
             <ReorderGrip label={`Move or delete: ${task.title}`} onTap={() => run('menu', task)} />

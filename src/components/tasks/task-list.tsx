@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { type FlatList, type ListRenderItemInfo, View } from 'react-native';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 import { useApp } from '@/components/app-context';
@@ -34,6 +34,8 @@ export function TaskList({ tasks, now }: { tasks: Task[]; now: LocalTime }) {
   const dragWindow = useDragWindow();
   const list = useRef<FlatList<Task>>(null);
   useScrollToTop(list);
+  // Or a phone's scroll view would take over from a swipe that drifts a little.
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function reorder({ from, to }: ReorderableListReorderEvent) {
     dragWindow.narrow();
@@ -50,6 +52,7 @@ export function TaskList({ tasks, now }: { tasks: Task[]; now: LocalTime }) {
         summaryLine={summaryLineOf(item)}
         now={momentThatMatters(item, now)}
         run={run}
+        onSwipingChange={setIsSwiping}
       />
     </View>
   );
@@ -64,6 +67,7 @@ export function TaskList({ tasks, now }: { tasks: Task[]; now: LocalTime }) {
         renderItem={renderCard}
         onReorder={reorder}
         panGesture={pan}
+        scrollEnabled={!isSwiping}
         initialNumToRender={4}
         maxToRenderPerBatch={3}
         {...dragWindow.listProps}

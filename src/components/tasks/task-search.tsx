@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useState } from 'react';
-import { BackHandler, TextInput, View } from 'react-native';
-import { Icon, TextButton } from '@/components/ui';
+import { useDeferredValue, useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { Icon, TextButton, useBackToEnd } from '@/components/ui';
 import type { Task } from '@/domain/task';
 import { usePalette } from '@/styles/theme';
 import { SearchResults } from './search-results';
@@ -21,15 +20,7 @@ export function TaskSearch({ open, done, onClose }: TaskSearchProps) {
   // The letter shows first, and results that the next letter overtakes are never drawn.
   const searchedQuery = useDeferredValue(query);
 
-  useFocusEffect(
-    useCallback(() => {
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => back.remove();
-    }, [onClose]),
-  );
+  useBackToEnd(onClose);
 
   return (
     <>

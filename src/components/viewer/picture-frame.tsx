@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { EmptyState, LoadingState, PillButton } from '@/components/ui';
+import { EmptyState, LoadingState, PillButton, Spoken } from '@/components/ui';
 import type { Size } from '@/domain/geometry';
 import { layOut, type PictureLayout } from '@/domain/picture-layout';
 import type { OpenFailure } from '@/services/image-opener';
@@ -64,9 +64,9 @@ export function PictureFrame({ state, margin = 0, children }: PictureFrameProps)
   return (
     <View className="flex-1" onLayout={event => fit(event.nativeEvent.layout)}>
       {state.failure ? (
-        <View role="alert" className="flex-1">
+        <Spoken alert text="The image didn't open" className="flex-1">
           <Failure failure={state.failure} onRetry={state.retry} />
-        </View>
+        </Spoken>
       ) : state.size ? (
         layout && children(layout)
       ) : (
