@@ -2,6 +2,7 @@ import { decode } from 'jpeg-js';
 import { createContentMap, type ContentMap } from '@/domain/content/content-map';
 import type { Piece } from '@/domain/content/grid';
 import type { Band } from '@/domain/geometry';
+import { yieldToScreen } from '@/domain/turns';
 import type { Files } from '@/native/files';
 import type { OpenImage } from '@/native/images';
 
@@ -54,7 +55,7 @@ export function createContentReader(image: OpenImage, files: Files): ContentRead
       // The band works without a piece that failed: it only doesn't snap there.
       await analyse(piece).catch(() => undefined);
       tried.add(piece);
-      if (nextPiece()) await letTouchesThrough();
+      if (nextPiece()) await yieldToScreen();
     }
     working = false;
   }
@@ -77,8 +78,4 @@ export function createContentReader(image: OpenImage, files: Files): ContentRead
 /** The analysis wants brightness and colour apart, which also spares the conversion to RGB. */
 function yCbCrOf(jpeg: Uint8Array): Uint8Array {
   return decode(jpeg, { useTArray: true, colorTransform: false, formatAsRGBA: false }).data;
-}
-
-function letTouchesThrough(): Promise<void> {
-  return new Promise(resume => setTimeout(resume, 0));
 }

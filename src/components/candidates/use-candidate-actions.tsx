@@ -2,24 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useApp } from '@/components/app-context';
-import { notify, notifyFailure, type Selection, useOverlays } from '@/components/ui';
-import { windowStart } from '@/domain/import-rules';
+import { notifyFailure, type Selection, useOverlays } from '@/components/ui';
 import type { Screenshot } from '@/domain/screenshot';
-import { countOf } from '@/domain/text';
 import { isSliced } from '@/services/import/candidate-lists';
 import { type Choice, choicesFor } from './choices';
 import { ScreenshotThumbnail } from './screenshot-thumbnail';
+import { useApplyChoice } from './use-apply-choice';
 
 /** What the menu's title and rows take of the screen. The preview gets the rest. */
 const MENU_HEIGHT = 400;
 const MIN_PREVIEW_HEIGHT = 120;
 const PREVIEW_WIDTH = 220;
-
-const OUTCOMES: Record<Choice['value'], string> = {
-  dismissed: 'dismissed',
-  pendingDeletion: 'marked for deletion',
-  new: 'put back',
-};
 
 function MenuPreview({ shot }: { shot: Screenshot }) {
   const room = Math.max(useWindowDimensions().height - MENU_HEIGHT, MIN_PREVIEW_HEIGHT);
@@ -37,24 +30,13 @@ export type CandidateActions = ReturnType<typeof useCandidateActions>;
 
 /** What the user can do in Candidates. The object is stable, so it makes no tile render again. */
 export function useCandidateActions({ select, toggle }: Pick<Selection, 'select' | 'toggle'>) {
-  const { device, dates, decide, settings, tasks } = useApp();
+  const { device, dates, tasks } = useApp();
+  const apply = useApplyChoice();
   const navigation = useNavigation();
   const { choose } = useOverlays();
 
   return useMemo(() => {
     const slice = ({ assetId }: Screenshot) => navigation.navigate('Slicer', { assetId });
-
-    function apply(shots: readonly Screenshot[], decision: Choice['value']): void {
-      const { undo } = decide(shots, decision);
-      const { importDays } = settings.getState();
-      const since = windowStart(device.now(), importDays);
-      const staysOut = decision === 'new' && shots.some(shot => shot.createdAt < since);
-      const caveat = staysOut ? `. To review shows only the last ${importDays} days.` : '';
-      notify(`${countOf(shots.length, 'screenshot')} ${OUTCOMES[decision]}${caveat}`, {
-        title: 'Undo',
-        onPress: undo,
-      });
-    }
 
     async function openMenu(shot: Screenshot): Promise<void> {
       device.system.haptic('press');
@@ -83,5 +65,5 @@ export function useCandidateActions({ select, toggle }: Pick<Selection, 'select'
     }
 
     return { slice, toggle, apply, openMenu, addImage };
-  }, [choose, dates, decide, device, navigation, select, settings, tasks, toggle]);
+  }, [apply, choose, dates, device, navigation, select, tasks, toggle]);
 }

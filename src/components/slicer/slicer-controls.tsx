@@ -1,12 +1,10 @@
-import { useWindowDimensions, View } from 'react-native';
-import { Label, PillButton, Toggle } from '@/components/ui';
+import { View } from 'react-native';
+import { Label, PillButton, Toggle, useIsCramped } from '@/components/ui';
 import { BandTools } from './band-tools';
 import type { Afterwards, Saving } from './use-saving';
 import type { Slicing } from './use-slicing';
 
 const MARK_ORIGINAL = 'Mark original for deletion after saving';
-/** On a narrower screen, full-size buttons would wrap and take room from the picture. */
-const ROOMY_WIDTH = 360;
 
 interface SlicerControlsProps {
   /** Null while the image opens. The controls keep their room, so the picture doesn't shift. */
@@ -16,7 +14,7 @@ interface SlicerControlsProps {
 }
 
 export function SlicerControls({ slicing, saving, hasOriginal }: SlicerControlsProps) {
-  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
+  const isNarrow = useIsCramped();
   const saves = (afterwards: Afterwards) => ({
     compact: isNarrow,
     busy: saving.underWay === afterwards,

@@ -1,26 +1,13 @@
-import { useApp } from '@/components/app-context';
+import { choicesUnder } from '@/components/candidates/choices';
+import { useApplyChoice } from '@/components/candidates/use-apply-choice';
 import { useNextCandidate } from '@/components/candidates/use-next-candidate';
-import { IconButton, type MenuItem, notify, notifyFailure, useOverlays } from '@/components/ui';
+import { IconButton, notifyFailure, useOverlays } from '@/components/ui';
 import { wholeOf } from '@/domain/band';
 import { bandRefusal } from '@/domain/band-limits';
 import type { Screenshot } from '@/domain/screenshot';
 import type { BandEditor } from './band-editor';
 
-type Choice = 'whole' | 'dismissed' | 'pendingDeletion';
-
-const BAND_ITEMS: MenuItem<Choice>[] = [
-  { value: 'whole', title: 'Whole screenshot', icon: 'expand-outline' },
-];
-const ORIGINAL_ITEMS: MenuItem<Choice>[] = [
-  { value: 'dismissed', title: 'Dismiss', icon: 'eye-off-outline' },
-  {
-    value: 'pendingDeletion',
-    title: 'Mark for deletion',
-    icon: 'trash-outline',
-    destructive: true,
-  },
-];
-const NOTICES = { dismissed: 'Dismissed', pendingDeletion: 'Marked for deletion' };
+const WHOLE = { value: 'whole', title: 'Whole screenshot', icon: 'expand-outline' } as const;
 
 interface SlicerMenuProps {
   /** Missing for an image that didn't open, which can still be dismissed or marked. */
@@ -38,18 +25,17 @@ function takeWhole(editor: BandEditor): void {
 }
 
 export function SlicerMenu({ editor, shot, onDecided }: SlicerMenuProps) {
-  const { decide } = useApp();
+  const apply = useApplyChoice();
   const { choose } = useOverlays();
   const nextCandidate = useNextCandidate();
-  const items = [...(editor ? BAND_ITEMS : []), ...(shot ? ORIGINAL_ITEMS : [])];
+  const items = [...(editor ? [WHOLE] : []), ...(shot ? choicesUnder('toReview') : [])];
 
   async function open() {
     const choice = await choose({ title: 'This screenshot', items });
     if (choice === 'whole') return editor && takeWhole(editor);
     if (!choice || !shot) return;
     const next = nextCandidate(shot.assetId);
-    const { undo } = decide([shot], choice);
-    notify(NOTICES[choice], { title: 'Undo', onPress: undo });
+    apply([shot], choice);
     onDecided(next);
   }
 

@@ -1,11 +1,8 @@
 import { useEffect, useMemo } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { useApp } from '@/components/app-context';
-import type { Band, Size } from '@/domain/geometry';
+import type { Size } from '@/domain/geometry';
 import type { Screenshot } from '@/domain/screenshot';
 import type { PickedImage } from '@/native/pickers';
-import { tasksSlicedFrom } from '@/stores/tasks';
 
 interface SliceSource {
   uri: string;
@@ -29,18 +26,4 @@ export function useSliceSource(from: { assetId: string } | { picked: PickedImage
     const shot = screenshots.get(from.assetId);
     return { uri: device.photos.uriOf(from.assetId), reportedSize: shot, shot: shot ?? null };
   }, [device, screenshots, from]);
-}
-
-/** Where the source has been sliced. A picked image is known only by the tasks of this visit. */
-export function useSavedBands(shot: Screenshot | null, taskIds: readonly string[]): Band[] {
-  const tasks = useStore(
-    useApp().tasks,
-    useShallow(state =>
-      shot ? tasksSlicedFrom(state, shot) : taskIds.flatMap(id => state.byId.get(id) ?? []),
-    ),
-  );
-  return useMemo(
-    () => tasks.map(task => ({ top: task.sliceTop, bottom: task.sliceBottom })),
-    [tasks],
-  );
 }
