@@ -1,11 +1,12 @@
-import { answerSystem, button, expect, test } from './support';
 import {
   answer,
+  answerSystem,
+  button,
+  expect,
   expectAccessibleInBothThemes,
-  installWithTasks,
-  openTask,
-  restartOnTasks,
-} from './task-support';
+  test,
+} from './support';
+import { installWithTasks, openTask, restartOnTasks } from './task-support';
 
 const BILL = 'Water bill\nAmount $84.20';
 

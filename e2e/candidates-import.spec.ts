@@ -4,6 +4,7 @@ import {
   button,
   drawScreenshot,
   expect,
+  expectAccessibleInBothThemes,
   goToTab,
   install,
   openSlicer,
@@ -11,7 +12,6 @@ import {
   slicerReady,
   test,
 } from './support';
-import { expectAccessibleInBothThemes } from './task-support';
 
 const expectBadge = (page, count) =>
   count > 0

@@ -8,9 +8,11 @@ import {
 } from './candidates-support';
 import {
   addScreenshot,
+  answer,
   BROKEN_IMAGE,
   button,
   expect,
+  expectAccessibleInBothThemes,
   goToTab,
   install,
   openSlicer,
@@ -18,7 +20,6 @@ import {
   slicerReady,
   test,
 } from './support';
-import { answer, expectAccessibleInBothThemes } from './task-support';
 
 test('tiles show the top of each image under day headings that follow midnight', async ({
   page,

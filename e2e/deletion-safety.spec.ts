@@ -1,17 +1,11 @@
-import {
-  expectAccessibleInBothThemes,
-  note,
-  openWithMarked,
-  row,
-  rows,
-  toast,
-} from './deletion-setup';
+import { note, openWithMarked, row, rows, toast } from './deletion-support';
 import {
   answerSystem,
   button,
   DELETION,
   drawScreenshot,
   expect,
+  expectAccessibleInBothThemes,
   goToTab,
   restart,
   test,

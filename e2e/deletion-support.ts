@@ -3,7 +3,7 @@ import { newScreenshot, withStatus } from '@/domain/screenshot';
 import { sliceFileName } from '@/domain/slice-files';
 import { newTask } from '@/domain/task';
 import { KEY_PREFIX } from '@/stores/persistence/keys';
-import { drawScreenshot, expectAccessible, goToTab, install, launch, phoneOf } from './support';
+import { drawScreenshot, goToTab, install, launch, phoneOf } from './support';
 
 export interface MarkedOriginal {
   daysOld?: number;
@@ -16,13 +16,6 @@ export const row = (page: Page, assetId: string) => page.getByTestId(`pending-${
 export const rows = (page: Page) => page.getByTestId(/^pending-/).filter({ visible: true });
 export const note = (page: Page) => page.getByTestId('deletion-note').filter({ visible: true });
 export const toast = (page: Page) => page.getByRole('status');
-
-export async function expectAccessibleInBothThemes(page: Page) {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expectAccessible(page);
-  }
-}
 
 /** Opens Pending Deletion on a phone that lists these originals, in this order. Gives their ids. */
 export async function openWithMarked<const Originals extends readonly MarkedOriginal[]>(

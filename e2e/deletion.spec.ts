@@ -1,16 +1,10 @@
-import {
-  expectAccessibleInBothThemes,
-  note,
-  openWithMarked,
-  row,
-  rows,
-  toast,
-} from './deletion-setup';
+import { note, openWithMarked, row, rows, toast } from './deletion-support';
 import {
   addScreenshot,
   answerSystem,
   button,
   expect,
+  expectAccessibleInBothThemes,
   goToTab,
   install,
   openSlicer,

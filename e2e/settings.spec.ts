@@ -1,22 +1,18 @@
 import { readFile } from 'node:fs/promises';
 import {
   addScreenshot,
+  answer,
   answerSystem,
   button,
   daysAgo,
   expect,
+  expectAccessibleInBothThemes,
   goToTab,
   install,
   restart,
   test,
 } from './support';
-import {
-  answer,
-  expectAccessibleInBothThemes,
-  expectTasks,
-  installWithTasks,
-  restartOnTasks,
-} from './task-support';
+import { expectTasks, installWithTasks, restartOnTasks } from './task-support';
 
 async function importBackup(page, name, buffer) {
   const [chooser] = await Promise.all([

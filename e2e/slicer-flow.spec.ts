@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { chat, expectBand, savedSlices, startSlicing } from './slicer-stage';
+import { chat, expectBand, savedSlices, startSlicing } from './slicer-support';
 import {
   addScreenshot,
   BROKEN_IMAGE,

@@ -1,4 +1,4 @@
-import { chat, expectBand, pointerOf, startSlicing } from './slicer-stage';
+import { chat, expectBand, pointerOf, startSlicing } from './slicer-support';
 import { button, edgeHandle, expect, readBand, setBand, test } from './support';
 
 for (const kind of ['mouse', 'touch'] as const) {

@@ -1,4 +1,4 @@
-import { expectBand, savedSlices, startSlicing } from './slicer-stage';
+import { expectBand, savedSlices, startSlicing } from './slicer-support';
 import {
   button,
   edgeHandle,

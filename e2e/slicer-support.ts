@@ -6,12 +6,12 @@ import {
   edgeHandle,
   expect,
   install,
+  middleOf,
   openSlicer,
   phoneOf,
+  type Point,
   readBand,
 } from './support';
-
-type Point = { x: number; y: number };
 
 /** Chat bubbles of two lines each, 200 rows high and 400 apart. */
 export function chat(height = 2532, width = 1170) {
@@ -39,12 +39,7 @@ export async function startSlicing(page: Page, drawing: Drawing) {
   const scale = (await picture.boundingBox())!.width / (drawing.width ?? 1170);
   /** Where a source row is on the screen, well to the left of the grips. */
   const pointAt = async (row: number) => ({ x: 60, y: (await pictureTop()) + row * scale });
-
-  async function gripPoint(edge: 'Top' | 'Bottom') {
-    await edgeHandle(page, edge).hover();
-    const box = (await edgeHandle(page, edge).boundingBox())!;
-    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-  }
+  const gripPoint = (edge: 'Top' | 'Bottom') => middleOf(edgeHandle(page, edge));
   return { id, picture, pictureTop, scale, pointAt, gripPoint };
 }
 

@@ -1,4 +1,4 @@
-import { chat, pointerOf, startSlicing } from './slicer-stage';
+import { chat, pointerOf, startSlicing } from './slicer-support';
 import {
   button,
   edgeHandle,

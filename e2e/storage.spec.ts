@@ -1,12 +1,5 @@
-import { button, expect, restart, test } from './support';
-import {
-  expectAccessibleInBothThemes,
-  expectTasks,
-  field,
-  installWithTasks,
-  openTask,
-  restartOnTasks,
-} from './task-support';
+import { button, expect, expectAccessibleInBothThemes, restart, test } from './support';
+import { expectTasks, field, installWithTasks, openTask, restartOnTasks } from './task-support';
 
 test('a write that fails is shown, and goes through once there is room', async ({
   page,

@@ -1,10 +1,14 @@
-import { addScreenshot, answerSystem, button, expect, install, openSlicer, test } from './support';
 import {
+  addScreenshot,
+  answerSystem,
+  button,
+  expect,
   expectAccessibleInBothThemes,
-  installWithTasks,
-  openTask,
-  restartOnTasks,
-} from './task-support';
+  install,
+  openSlicer,
+  test,
+} from './support';
+import { installWithTasks, openTask, restartOnTasks } from './task-support';
 
 const TUESDAY = new Date(2027, 4, 4, 9, 41);
 

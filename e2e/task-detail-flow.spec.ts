@@ -1,8 +1,16 @@
 import type { Page } from '@playwright/test';
-import { addScreenshot, answerSystem, button, expect, goToTab, install, test } from './support';
 import {
+  addScreenshot,
   answer,
+  answerSystem,
+  button,
+  expect,
   expectAccessibleInBothThemes,
+  goToTab,
+  install,
+  test,
+} from './support';
+import {
   expectTasks,
   installWithTasks,
   openTask,

@@ -1,8 +1,15 @@
 import type { Locator, Page } from '@playwright/test';
-import { addScreenshot, button, expect, install, test, touchDrag } from './support';
 import {
+  addScreenshot,
   answer,
+  button,
+  expect,
   expectAccessibleInBothThemes,
+  install,
+  test,
+  touchDrag,
+} from './support';
+import {
   expectTasks,
   field,
   installWithTasks,

@@ -7,7 +7,6 @@ import {
   button,
   drawScreenshot,
   expect,
-  expectAccessible,
   goToTab,
   install,
   openSlicer,
@@ -62,20 +61,6 @@ export async function expectTasks(page: Page, titles: string[]) {
 export async function openTask(page: Page, title: string) {
   await taskRow(page, title).click();
   await field(page, 'Title').waitFor();
-}
-
-/** Presses a button of the sheet or dialog in front, and waits until that has gone. */
-export async function answer(page: Page, name: string) {
-  const choice = page.getByRole('dialog').locator(button(page, name));
-  await choice.click();
-  await choice.waitFor({ state: 'detached' });
-}
-
-export async function expectAccessibleInBothThemes(page: Page) {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expectAccessible(page);
-  }
 }
 
 /** Saves a band of a screenshot in Candidates, which ends on Task Detail. */

@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
 import {
   addScreenshot,
+  answer,
   button,
   expect,
+  expectAccessibleInBothThemes,
   goToTab,
   install,
   mouseDrag,
@@ -10,8 +12,6 @@ import {
   touchDrag,
 } from './support';
 import {
-  answer,
-  expectAccessibleInBothThemes,
   expectTasks,
   field,
   installWithTasks,

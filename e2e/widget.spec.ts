@@ -1,5 +1,5 @@
-import { button, expect, mouseDrag, restart, test } from './support';
-import { answer, expectTasks, field, installWithTasks, openTask } from './task-support';
+import { answer, button, expect, mouseDrag, restart, test } from './support';
+import { expectTasks, field, installWithTasks, openTask } from './task-support';
 
 const TASKS = [{ ocrText: 'Task A' }, { ocrText: 'Task B' }];
 

@@ -3,8 +3,9 @@ import type { LibraryAsset } from '@/domain/screenshot';
 import type { App } from '@/services/create-app';
 import { DAY, type FakeDevice } from './fake-device';
 import { settle } from './launch';
+import { idsOf } from './marked-originals';
 
-export const idsOf = (shots: readonly LibraryAsset[]) => shots.map(shot => shot.assetId);
+export { idsOf };
 
 export const listed = (app: App, filter: CandidateFilter = 'toReview') =>
   idsOf(app.importer.lists.get(filter));

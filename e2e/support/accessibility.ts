@@ -13,3 +13,10 @@ export async function expectAccessible(page: Page, within = 'html') {
   };
   await expect.poll(violations).toEqual([]);
 }
+
+export async function expectAccessibleInBothThemes(page: Page) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await expectAccessible(page);
+  }
+}

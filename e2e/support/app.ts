@@ -48,3 +48,10 @@ export async function install(page: Page, options: LaunchOptions = {}) {
 export async function goToTab(page: Page, tab: 'candidates' | 'tasks' | 'deletion') {
   await page.getByTestId(`tab-${tab}`).click();
 }
+
+/** Presses a button of the sheet or dialog in front, and waits until that has gone. */
+export async function answer(page: Page, name: string) {
+  const choice = page.getByRole('dialog').locator(button(page, name));
+  await choice.click();
+  await choice.waitFor({ state: 'detached' });
+}

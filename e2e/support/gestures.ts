@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-interface Point {
+export interface Point {
   x: number;
   y: number;
 }
@@ -19,15 +19,21 @@ interface Pointer {
   up(): Promise<unknown>;
 }
 
+/** Waits until the target is at rest, in view and uncovered. */
+export async function middleOf(target: Locator): Promise<Point> {
+  // Hovering over something that still moves would scroll it to an end of its list.
+  await (await target.elementHandle())!.waitForElementState('stable');
+  await target.hover();
+  const box = (await target.boundingBox())!;
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
 async function drag(
   target: Locator,
   { dx = 0, dy = 0, steps = 12, whileHeld }: Drag,
   pointer: Pointer,
 ) {
-  // Hovering waits until the target is in view, at rest and uncovered.
-  await target.hover();
-  const box = (await target.boundingBox())!;
-  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+  const { x, y } = await middleOf(target);
   await pointer.down({ x, y });
   for (let step = 1; step <= steps && (dx || dy); step++) {
     await pointer.move({ x: x + (dx * step) / steps, y: y + (dy * step) / steps });

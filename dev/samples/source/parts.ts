@@ -24,7 +24,7 @@ export const each = <Item>(items: Item[], draw: (item: Item, index: number) => s
   items.map(draw).join('');
 
 /** A fixed scatter from 0 to 1, so that drawing again gives the same pictures. */
-export const scatter = (count: number, seed: number) =>
+const scatter = (count: number, seed: number) =>
   Array.from({ length: count }, (_, index) => Math.abs(Math.sin(seed + index * 12.99) * 43758) % 1);
 
 export const statusBar = (clock: string) => `
