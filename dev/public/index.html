@@ -21,9 +21,10 @@
       #root {
         display: flex;
       }
-      /* A phone's multiline field grows with its text. */
+      /* A phone's multiline field grows with its text, and shows its focus by the caret alone. */
       textarea {
         field-sizing: content;
+        outline: none;
       }
       /* As on a phone, a covered screen keeps its size. A list of rows that measure 0 draws them all. */
       #root [style*='display: none'] {

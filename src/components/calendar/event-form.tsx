@@ -13,7 +13,6 @@ const DURATIONS = [
   { value: 30, title: '30 min' },
   { value: 60, title: '1 h' },
   { value: 120, title: '2 h' },
-  { value: 240, title: '4 h' },
 ];
 
 interface EventFormProps {

@@ -1,5 +1,9 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, Label } from '@/components/ui';
+
+const DRAWN_FOR = { width: 320, height: 568 };
+const PICTURE_HEIGHT = 220;
+const LARGEST_SCALE = 1.4;
 
 function Bubble({ width, isOwn }: { width: number; isOwn?: boolean }) {
   return (
@@ -60,12 +64,15 @@ function TaskCard() {
 
 /** Screenshot, strip, task: the whole idea in one picture. */
 export function IdeaPicture() {
+  const { width, height } = useWindowDimensions();
+  const scale = Math.min(width / DRAWN_FOR.width, height / DRAWN_FOR.height, LARGEST_SCALE);
   return (
     <View
       accessible
       role="img"
       aria-label="One strip of a screenshot, with a pickup code, becomes a task"
-      className="flex-row items-center justify-center gap-2">
+      className="flex-row items-center gap-2 self-center"
+      style={{ transform: [{ scale }], marginVertical: ((scale - 1) * PICTURE_HEIGHT) / 2 }}>
       <Screenshot />
       <Icon name="arrow-forward" tone="accent-ink" />
       <TaskCard />

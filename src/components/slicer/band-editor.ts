@@ -19,7 +19,7 @@ const EDGES: BandEdge[] = ['top', 'bottom'];
 const PROBE_ROWS = 24;
 
 /** How the band came to be where it is, which decides how the screen follows it. */
-type Cause = 'drag' | 'snap' | 'nudge' | 'choice' | 'opening';
+type Cause = 'drag' | 'snap' | 'nudge' | 'choice' | 'opening' | 'next';
 
 interface EditorState {
   /** Where the band rests. During a drag, only the UI thread knows where it is. */
@@ -107,7 +107,7 @@ export function createBandEditor(
     /** Gives the band to be saved, and stops it moving by itself unless another is to follow. */
     commit({ suggestNext }: { suggestNext: boolean }): Band {
       act();
-      if (suggestNext) suggestsAs = 'choice';
+      if (suggestNext) suggestsAs = 'next';
       return state.getState().band;
     },
 

@@ -31,8 +31,10 @@ export function useBandFollowing(slicing: Slicing | null, viewport: Viewport): v
       // A drag has drawn the band itself, and the next one may have begun by now.
       if (band === before.band || cause === 'drag') return;
       resting.set(band);
-      shown.set(cause === 'snap' || cause === 'choice' ? withTiming({ ...band }, GLIDE) : band);
+      shown.set(cause === 'nudge' || cause === 'opening' ? band : withTiming({ ...band }, GLIDE));
       if (cause === 'nudge') reveal({ top: band[edge], bottom: band[edge] }, ROOM_AROUND_EDGE);
+      // The notice of the save covers the foot of the picture.
+      else if (cause === 'next') reveal(band, ROOM_AROUND_EDGE, mayAnimate);
       else if (cause !== 'snap') reveal(band, GRIP.height, mayAnimate && cause === 'choice');
     });
   }, [slicing, viewport, mayAnimate]);
