@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { Platform, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { CalendarRow } from '@/components/calendar/calendar-row';
@@ -33,6 +34,8 @@ function TaskPage({ task, justSaved }: { task: Task; justSaved?: boolean }) {
   const { shareSlice } = useHandOff();
   const toggleDone = useToggleDone();
   const deleteTask = useDeleteTask();
+  // The top of the page is drawn first, and what lies under it as the screen slides in.
+  const showsAll = useDeferredValue(true, false);
 
   const actions = (
     <>
@@ -82,10 +85,14 @@ function TaskPage({ task, justSaved }: { task: Task; justSaved?: boolean }) {
           <DueRow id={id} dueAt={dueAt} status={status} suggestedDue={suggestedDue} />
           <CalendarRow task={task} suggestedDue={suggestedDue} />
         </RowGroup>
-        <DetailsGroup id={id} dueAt={dueAt} details={details} suggestedDue={suggestedDue} />
-        <RecognizedText id={id} ocrText={ocrText} ocrState={ocrState} hasSlice={!isLost} />
-        <SummaryGroup task={task} />
-        <OriginalGroup sourceAssetId={sourceAssetId} sourceFileName={sourceFileName} />
+        {showsAll && (
+          <>
+            <DetailsGroup id={id} dueAt={dueAt} details={details} suggestedDue={suggestedDue} />
+            <RecognizedText id={id} ocrText={ocrText} ocrState={ocrState} hasSlice={!isLost} />
+            <SummaryGroup task={task} />
+            <OriginalGroup sourceAssetId={sourceAssetId} sourceFileName={sourceFileName} />
+          </>
+        )}
       </KeyboardAwareScrollView>
     </PushedPage>
   );

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { type PressableProps, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useApp } from '@/components/app-context';
 import { Label, SelectionMark, Touchable } from '@/components/ui';
+import { useWhileInFront } from '@/components/use-while-in-front';
 import { isLong } from '@/domain/candidates';
 import { isNewSince } from '@/domain/import-rules';
 import type { Screenshot } from '@/domain/screenshot';
@@ -62,8 +62,13 @@ interface CandidateTileProps {
 export const CandidateTile = memo(function CandidateTile(props: CandidateTileProps) {
   const { shot, width, selected, actions } = props;
   const { dates, settings, tasks } = useApp();
-  const isNew = useStore(settings, state => isNewSince(shot, state.lastCandidatesVisit));
-  const taskCount = useStore(tasks, state => tasksSlicedFrom(state, shot).length);
+  const isNew = useWhileInFront(settings.subscribe, () =>
+    isNewSince(shot, settings.getState().lastCandidatesVisit),
+  );
+  const taskCount = useWhileInFront(
+    tasks.subscribe,
+    () => tasksSlicedFrom(tasks.getState(), shot).length,
+  );
   const day = useDayName(shot.createdAt);
 
   const tags = {

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useApp } from '@/components/app-context';
+import { useWhileInFront } from '@/components/use-while-in-front';
 import type { Screenshot } from '@/domain/screenshot';
 import { markedScreenshots } from '@/services/deletion/marks';
 
@@ -15,7 +16,8 @@ interface PendingList {
 /** The marked originals, split by whether the app can act on them. */
 export function usePendingList(): PendingList {
   const { screenshots, library, deletion } = useApp();
-  const marked = useStore(screenshots, useShallow(markedScreenshots));
+  const markedIn = useShallow(markedScreenshots);
+  const marked = useWhileInFront(screenshots.subscribe, () => markedIn(screenshots.getState()));
   const access = useStore(library, state => state.access);
   const hiddenIds = useStore(deletion.reach, reach =>
     reach.checkedUnder === 'limited' ? reach.hiddenIds : null,

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton, PillButton } from '@/components/ui';
@@ -39,7 +39,11 @@ function NudgeButton({ editor, way }: { editor: BandEditor; way: 'up' | 'down' }
   );
 }
 
-export function BandTools({ slicing: { editor, shown } }: { slicing: Slicing }) {
+export const BandTools = memo(function BandTools({
+  slicing: { editor, shown },
+}: {
+  slicing: Slicing;
+}) {
   const snaps = useStore(editor.state, state => state.snaps);
   return (
     <View className="flex-row items-center">
@@ -59,4 +63,4 @@ export function BandTools({ slicing: { editor, shown } }: { slicing: Slicing }) 
       </View>
     </View>
   );
-}
+});

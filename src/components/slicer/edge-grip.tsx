@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -83,7 +84,11 @@ interface EdgeGripProps {
 }
 
 /** An edge's line and grip. Both lie outside the band, so all that will be saved stays in sight. */
-export function EdgeGrip({ edge, slicing: { editor, shown }, layout }: EdgeGripProps) {
+export const EdgeGrip = memo(function EdgeGrip({
+  edge,
+  slicing: { editor, shown },
+  layout,
+}: EdgeGripProps) {
   const rise = edge === 'top' ? GRIP.height : 0;
   const position = useAnimatedStyle(() => ({
     transform: [{ translateY: yOfRow(layout, shown.get()[edge]) - rise }],
@@ -99,4 +104,4 @@ export function EdgeGrip({ edge, slicing: { editor, shown }, layout }: EdgeGripP
       <EdgeSlider editor={editor} edge={edge} />
     </Animated.View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { memo, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { PicturePart } from '@/components/viewer/picture-part';
 import type { Viewport } from '@/components/viewer/use-viewport';
 import { clamp, heightOf, wholeOf } from '@/domain/band';
-import type { Band } from '@/domain/geometry';
+import type { Band, Size } from '@/domain/geometry';
 import { rowsInView, yOfRow } from '@/domain/picture-layout';
 import { rowsOfTile, tilesOver } from '@/domain/tiles';
 import { GUTTER, usePalette } from '@/styles/theme';
@@ -23,6 +23,16 @@ function markOver(rows: Band, scale: number) {
   return { top: ((rows.top + rows.bottom) * scale - height) / 2, height };
 }
 
+const RoughTile = memo(function RoughTile(props: {
+  uri: string;
+  image: Size;
+  tile: number;
+  scale: number;
+}) {
+  const { uri, image, tile, scale } = props;
+  return <PicturePart uri={uri} rows={rowsOfTile(image, tile)} scale={scale} />;
+});
+
 /** It fills in from the top, and waits while a drag needs every frame. */
 function Miniature({ slicing: { picture, editor }, scale }: { slicing: Slicing; scale: number }) {
   const { tiles, size: image } = picture;
@@ -32,7 +42,7 @@ function Miniature({ slicing: { picture, editor }, scale }: { slicing: Slicing; 
     tiles.want('rough', isDragging ? [] : tilesOver(image, wholeOf(image)));
   }, [tiles, image, isDragging]);
   return Object.entries(rough).map(([tile, uri]) => (
-    <PicturePart key={uri} uri={uri} rows={rowsOfTile(image, Number(tile))} scale={scale} />
+    <RoughTile key={uri} uri={uri} image={image} tile={Number(tile)} scale={scale} />
   ));
 }
 

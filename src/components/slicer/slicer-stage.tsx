@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { memo, useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -65,7 +65,12 @@ interface SlicerStageProps {
 }
 
 /** The scrolling picture with the band on it. */
-export function SlicerStage({ uri, layout, slicing, saved }: SlicerStageProps) {
+export const SlicerStage = memo(function SlicerStage({
+  uri,
+  layout,
+  slicing,
+  saved,
+}: SlicerStageProps) {
   const viewport = useViewport(layout);
   const gestures = useBandGestures(slicing, viewport);
   useBandFollowing(slicing, viewport);
@@ -108,4 +113,4 @@ export function SlicerStage({ uri, layout, slicing, saved }: SlicerStageProps) {
       {slicing && <TileFailure tiles={slicing.picture.tiles} />}
     </>
   );
-}
+});

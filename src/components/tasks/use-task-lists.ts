@@ -1,15 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 import { useApp } from '@/components/app-context';
+import { useWhileInFront } from '@/components/use-while-in-front';
 import type { Task } from '@/domain/task';
 
-const ignoreChanges = () => () => {};
-
-/** Open and Done, in order. Behind another screen they stand still, so typing there costs nothing. */
+/** Open and Done, in order. */
 export function useTaskLists() {
   const { tasks } = useApp();
-  const subscribe = useIsFocused() ? tasks.subscribe : ignoreChanges;
-  const state = useSyncExternalStore(subscribe, tasks.getState);
+  const state = useWhileInFront(tasks.subscribe, tasks.getState);
 
   return useMemo(() => {
     const open: Task[] = [];
