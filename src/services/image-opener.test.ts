@@ -126,3 +126,15 @@ test('a save goes ahead of tiles and analysis, and outlasts the screen', async (
   await settle();
   expect([device.images.opened.size, device.files.temporary.size]).toEqual([0, 0]);
 });
+
+test('a decode that began at the tap is the one that the screen gets', async () => {
+  const { device, app, add, open, decodes } = await setUp();
+  const [abandoned, wanted] = [add(), add()];
+  app.imageOpener.prepare(abandoned, UNKNOWN);
+  await settle();
+  app.imageOpener.prepare(wanted, UNKNOWN);
+
+  expect(await open(wanted, UNKNOWN).opening).toMatchObject({ outcome: 'opened' });
+  expect(decodes).toEqual([0, 0]);
+  expect(device.images.opened.size).toBe(1);
+});

@@ -74,6 +74,10 @@ export function createImageOpener({ device, lifetime }: Core) {
   });
 
   return {
+    /** Starts decoding for a screen that is about to open the image, while that screen mounts. */
+    prepare(uri: string, reported: Size): void {
+      if (!byUri.has(uri)) start(uri, reported);
+    },
     /** `reported` is the size that the library or the picker gave: 0 when it doesn't know. */
     open(uri: string, reported: Size): Hold {
       const { opening, holds } = byUri.get(uri) ?? start(uri, reported);

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { wholeOf } from '@/domain/band';
 import {
   sliceFileName,
   taskIdOfSlice,
@@ -9,7 +10,7 @@ import { newTask, type Task } from '@/domain/task';
 import { fallbackTitle } from '@/domain/title';
 import { inBatches } from '@/domain/turns';
 import type { Core } from './core';
-import { keepThumbnail } from './slice-storage';
+import { keepThumbnail, renderThumbnail } from './slice-storage';
 
 /** Each slice is decoded for its size, and the user's own saves get a turn between batches. */
 const BATCH_SIZE = 20;
@@ -27,7 +28,11 @@ export function createRecovery({ device, tasks, removals, dates, withSlices }: C
     const { width, height } = opened.image.size;
     const thumbUri = fileNames.has(thumbnailFileName(id))
       ? thumbnailFileName(id)
-      : await keepThumbnail(files, opened.image, { top: 0, bottom: height }, id);
+      : await keepThumbnail(
+          files,
+          await renderThumbnail(opened.image, wholeOf(opened.image.size)),
+          id,
+        );
     await opened.image.close();
 
     const createdAt = Math.min(timeOfTaskId(id), device.now());

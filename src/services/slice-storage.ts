@@ -1,34 +1,23 @@
-import type { Band, Size } from '@/domain/geometry';
+import type { Band } from '@/domain/geometry';
 import { sliceFileName, thumbnailFileName } from '@/domain/slice-files';
 import { thumbnailOf } from '@/domain/thumbnail';
 import type { Files } from '@/native/files';
-import type { OpenImage, RenderRequest } from '@/native/images';
+import type { OpenImage, RenderedImage } from '@/native/images';
 
-const SLICE_QUALITY = 0.85;
 const THUMBNAIL_QUALITY = 0.8;
 
-async function keep(files: Files, image: OpenImage, request: RenderRequest, name: string) {
-  const rendered = await image.render(request);
-  try {
-    await files.slices.keep(rendered.uri, name);
-  } catch (error) {
-    await files.discard(rendered.uri);
-    throw error;
-  }
-  return rendered;
-}
-
-export function keepSlice(files: Files, image: OpenImage, band: Band, id: string): Promise<Size> {
-  return keep(files, image, { rows: band, quality: SLICE_QUALITY }, sliceFileName(id));
-}
-
-export function keepThumbnail(files: Files, image: OpenImage, band: Band, id: string) {
+/** A task can do without its thumbnail, so a failure here or in keeping it gives null. */
+export function renderThumbnail(image: OpenImage, band: Band): Promise<RenderedImage | null> {
   const request = { ...thumbnailOf(band, image.size.width), quality: THUMBNAIL_QUALITY };
+  return image.render(request).catch(() => null);
+}
+
+export async function keepThumbnail(files: Files, thumbnail: RenderedImage | null, id: string) {
+  if (!thumbnail) return null;
   const name = thumbnailFileName(id);
-  // A task can do without its thumbnail.
-  return keep(files, image, request, name).then(
+  return files.slices.keep(thumbnail.uri, name).then(
     () => name,
-    () => null,
+    () => files.discard(thumbnail.uri).then(() => null),
   );
 }
 

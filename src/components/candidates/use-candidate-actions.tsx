@@ -30,13 +30,16 @@ export type CandidateActions = ReturnType<typeof useCandidateActions>;
 
 /** What the user can do in Candidates. The object is stable, so it makes no tile render again. */
 export function useCandidateActions({ select, toggle }: Pick<Selection, 'select' | 'toggle'>) {
-  const { device, dates, tasks } = useApp();
+  const { device, dates, imageOpener, tasks } = useApp();
   const apply = useApplyChoice();
   const navigation = useNavigation();
   const { choose } = useOverlays();
 
   return useMemo(() => {
-    const slice = ({ assetId }: Screenshot) => navigation.navigate('Slicer', { assetId });
+    function slice(shot: Screenshot): void {
+      imageOpener.prepare(device.photos.uriOf(shot.assetId), shot);
+      navigation.navigate('Slicer', { assetId: shot.assetId });
+    }
 
     async function openMenu(shot: Screenshot): Promise<void> {
       device.system.haptic('press');
@@ -65,5 +68,5 @@ export function useCandidateActions({ select, toggle }: Pick<Selection, 'select'
     }
 
     return { slice, toggle, apply, openMenu, addImage };
-  }, [apply, choose, dates, device, navigation, select, tasks, toggle]);
+  }, [apply, choose, dates, device, imageOpener, navigation, select, tasks, toggle]);
 }
