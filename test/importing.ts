@@ -1,11 +1,8 @@
 import type { CandidateFilter } from '@/domain/candidates';
-import type { LibraryAsset } from '@/domain/screenshot';
 import type { App } from '@/services/create-app';
 import { DAY, type FakeDevice } from './fake-device';
 import { settle } from './launch';
 import { idsOf } from './marked-originals';
-
-export { idsOf };
 
 export const listed = (app: App, filter: CandidateFilter = 'toReview') =>
   idsOf(app.importer.lists.get(filter));

@@ -1,5 +1,6 @@
 import { createFakeDevice, DAY } from '../../test/fake-device';
-import { addAged, catchUp, idsOf, listed } from '../../test/importing';
+import { addAged, catchUp, listed } from '../../test/importing';
+import { idsOf } from '../../test/marked-originals';
 import { launch, settle, slice } from '../../test/launch';
 import { createApp } from './create-app';
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createFakeDevice, DAY } from '../../../test/fake-device';
-import { catchUp, idsOf, listed } from '../../../test/importing';
+import { catchUp, listed } from '../../../test/importing';
+import { idsOf } from '../../../test/marked-originals';
 import { killable } from '../../../test/killable';
 import { launch, settle } from '../../../test/launch';
 
