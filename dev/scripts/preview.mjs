@@ -26,8 +26,8 @@ function copyRecognizerFiles() {
 
 const [command, ...extra] = process.argv.slice(2);
 const expoArguments = new Map([
-  ['start', ['start', '--web', '--localhost', ...extra]],
-  ['build', ['export', '--platform', 'web', ...extra]],
+  ['start', ['start', 'dev', '--web', '--localhost', ...extra]],
+  ['build', ['export', '--platform', 'web', ...extra, '--output-dir', 'dist', 'dev']],
 ]).get(command);
 
 if (!expoArguments) {
@@ -38,8 +38,8 @@ if (!expoArguments) {
 copyRecognizerFiles();
 const cli = join(folderOf('expo'), require('expo/package.json').bin.expo);
 const expo = spawn(process.execPath, [cli, ...expoArguments], {
-  // From the root, NativeWind would read the phone's config and warn about its signing.
-  cwd: join(root, 'dev'),
+  // From dev/, the build would lack the app's Tailwind classes.
+  cwd: root,
   stdio: 'inherit',
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', ...process.env },
 });
