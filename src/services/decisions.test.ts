@@ -1,4 +1,4 @@
-import { createFakeDevice } from '../../test/fake-device';
+import { createFakeDevice, DAY } from '../../test/fake-device';
 import { launch } from '../../test/launch';
 
 test('undo puts back only what has not been decided again since', async () => {
@@ -22,4 +22,18 @@ test('a decision about one file never lands on another with the same id', async 
   const { decide, screenshots } = await launch(device);
   decide([{ assetId, fileName: 'an earlier file.png' }], 'pendingDeletion');
   expect(screenshots.get(assetId).status).toBe('new');
+});
+
+test('undo brings a mark back even if a scan has dropped its old record', async () => {
+  const device = createFakeDevice();
+  const shot = device.photos.add();
+  const { decide, importer, screenshots } = await launch(device);
+  decide([shot], 'pendingDeletion');
+  device.clock.time += 100 * DAY;
+
+  const { undo } = decide([shot], 'new');
+  await importer.scan();
+  expect(screenshots.get(shot.assetId)).toBeUndefined();
+  undo();
+  expect(screenshots.get(shot.assetId).status).toBe('pendingDeletion');
 });

@@ -23,8 +23,11 @@ export function createDecide({ device, screenshots }: Core) {
     const now = device.now();
     screenshots.put(before.map(shot => withStatus(shot, decision, now)));
 
-    function reverted({ status, markedAt, ...file }: Screenshot): Screenshot[] {
-      const shot = recordOf(file);
+    function reverted(was: Screenshot): Screenshot[] {
+      // A scan drops a very old record as soon as its mark is lifted.
+      if (!screenshots.get(was.assetId)) return [was];
+      const shot = recordOf(was);
+      const { status, markedAt } = was;
       return shot?.status === decision ? [{ ...shot, status, markedAt }] : [];
     }
     return { undo: () => screenshots.put(before.flatMap(reverted)) };
