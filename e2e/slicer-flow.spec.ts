@@ -10,6 +10,7 @@ import {
   expect,
   expectAccessible,
   goToTab,
+  openSlicer,
   install,
   readBand,
   setBand,
@@ -74,9 +75,9 @@ test('a failed save says why and leaves the band, and the toggle spares the orig
 });
 
 test('the menu takes the whole screenshot, or decides and moves on', async ({ page }) => {
-  await startSlicing(page, chat());
+  await install(page);
   const next = await addScreenshot(page, { width: 600, height: 30, takenAt: daysAgo(1) });
-  await page.getByTestId(`candidate-${next}`).waitFor({ state: 'attached' });
+  await openSlicer(page, await addScreenshot(page, chat()));
 
   await chooseFromMenu(page, 'Whole screenshot');
   await expectBand(page).toEqual({ top: 0, bottom: 2532 });

@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -64,13 +64,8 @@ interface SlicerStageProps {
   saved: readonly Band[];
 }
 
-/** The scrolling picture with the band on it. */
-export const SlicerStage = memo(function SlicerStage({
-  uri,
-  layout,
-  slicing,
-  saved,
-}: SlicerStageProps) {
+/** The scrolling picture with the band on it. In a `memo`, React 19.2's effect events go stale. */
+export function SlicerStage({ uri, layout, slicing, saved }: SlicerStageProps) {
   const viewport = useViewport(layout);
   const gestures = useBandGestures(slicing, viewport);
   useBandFollowing(slicing, viewport);
@@ -113,4 +108,4 @@ export const SlicerStage = memo(function SlicerStage({
       {slicing && <TileFailure tiles={slicing.picture.tiles} />}
     </>
   );
-});
+}
