@@ -7,7 +7,7 @@ import type { Files } from '@/native/files';
 import type { OpenImage } from '@/native/images';
 
 /** Any lower, and JPEG's ripples drown the edge of a white card on a pale page. */
-const COPY_QUALITY = 0.95;
+export const COPY_QUALITY = 0.95;
 
 /** Finds gaps and blocks in an open image. Its answers cover the rows that have been read. */
 export interface ContentReader extends Omit<ContentMap, 'piecesFor' | 'add'> {
