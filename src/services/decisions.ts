@@ -1,6 +1,5 @@
 import {
   type FileIdentity,
-  isSameFile,
   type Screenshot,
   type ScreenshotStatus,
   withStatus,
@@ -13,9 +12,9 @@ export type Decide = ReturnType<typeof createDecide>;
 /** Records what the user decided about some screenshots, and gives the way to undo it. */
 export function createDecide({ device, screenshots }: Core) {
   /** A decision is about the file that the user saw, not whichever has its id by now. */
-  function recordOf(file: FileIdentity): Screenshot | undefined {
-    const shot = screenshots.get(file.assetId);
-    return shot && shot.status !== 'deleted' && isSameFile(shot, file) ? shot : undefined;
+  function recordOf(file: FileIdentity): Screenshot | null {
+    const shot = screenshots.recordOf(file);
+    return shot?.status === 'deleted' ? null : shot;
   }
 
   return (files: readonly FileIdentity[], decision: Decision): { undo(): void } => {

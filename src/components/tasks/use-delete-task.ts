@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useApp } from '@/components/app-context';
 import { notify, notifyFailure, useOverlays } from '@/components/ui';
-import { isSameFile, type Screenshot } from '@/domain/screenshot';
+import type { Screenshot } from '@/domain/screenshot';
 import { sourceOf, type Task } from '@/domain/task';
 import type { App } from '@/services/create-app';
 import { tasksSlicedFrom } from '@/stores/tasks';
@@ -13,8 +13,8 @@ type Overlays = ReturnType<typeof useOverlays>;
 function strandedOriginal({ screenshots, tasks }: App, task: Task): Screenshot | null {
   const source = sourceOf(task);
   if (!source) return null;
-  const shot = screenshots.get(source.assetId);
-  const isPending = shot?.status === 'pendingDeletion' && isSameFile(shot, source);
+  const shot = screenshots.recordOf(source);
+  const isPending = shot?.status === 'pendingDeletion';
   const isLastSlice = tasksSlicedFrom(tasks.getState(), source).length === 1;
   return task.status === 'open' && isPending && isLastSlice ? shot : null;
 }

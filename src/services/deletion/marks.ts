@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import { type FileIdentity, isSameFile, type Screenshot, withStatus } from '@/domain/screenshot';
+import { type FileIdentity, type Screenshot, withStatus } from '@/domain/screenshot';
 import { isGranted, type PhotoAccess } from '@/native/photo-library';
 import { derived } from '@/stores/derived';
 import type { ScreenshotsState } from '@/stores/screenshots';
@@ -28,15 +28,11 @@ export type Marks = ReturnType<typeof createMarks>;
 
 /** Keeps the deletion marks true to the library, so that none outlives its photo. */
 export function createMarks({ device, screenshots, library, lifetime }: Core, locator: Locator) {
+  const { recordOf } = screenshots;
   const reach = createStore<Reach>(() => ({ checkedUnder: null, hiddenIds: new Set() }));
   /** The records that have been looked up since the library last changed. */
   let checked = new WeakSet<Screenshot>();
   let isSettling = false;
-
-  function recordOf(file: FileIdentity): Screenshot | null {
-    const shot = screenshots.get(file.assetId);
-    return shot && isSameFile(shot, file) ? shot : null;
-  }
 
   function record(findings: readonly Finding[]): void {
     if (lifetime.hasEnded()) return;
