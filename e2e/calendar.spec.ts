@@ -10,6 +10,12 @@ import { installWithTasks, openTask, restartOnTasks } from './task-support';
 
 const BILL = 'Water bill\nAmount $84.20';
 
+async function startAddingBill(page) {
+  await installWithTasks(page, [{ ocrText: BILL }]);
+  await openTask(page, 'Water bill');
+  await button(page, 'Add to Calendar').click();
+}
+
 test.use({ timezoneId: 'Pacific/Auckland' });
 test.beforeEach(({ page }) => page.clock.install({ time: '2027-05-04T09:41+12:00' }));
 
@@ -17,9 +23,7 @@ test('check 8: an event at 10:00 tomorrow is in the calendar, until it is remove
   page,
   phone,
 }) => {
-  await installWithTasks(page, [{ ocrText: BILL }]);
-  await openTask(page, 'Water bill');
-  await button(page, 'Add to Calendar').click();
+  await startAddingBill(page);
   await answerSystem(page, 'allow');
 
   const sheet = page.getByRole('dialog', { name: 'Add to Calendar' });
@@ -83,9 +87,7 @@ test('denied access leads to Settings, and having no calendar is explained', asy
   page,
   phone,
 }) => {
-  await installWithTasks(page, [{ ocrText: BILL }]);
-  await openTask(page, 'Water bill');
-  await button(page, 'Add to Calendar').click();
+  await startAddingBill(page);
   await answerSystem(page, 'deny');
   await expect(page.getByRole('dialog', { name: 'Calendar access is off' })).toBeVisible();
   await answer(page, 'Open Settings');
