@@ -53,12 +53,15 @@ const EVENTS = {
   touch: { down: 'touchStart', move: 'touchMove', up: 'touchEnd' },
 } as const;
 
+/** When each quarter of a drag is done, in ms. The machine's own pace would decide if it coasts. */
+const PACES = { braking: [4, 8, 12, 48], steady: [16, 32, 48, 64] };
+
 /** A mouse or a finger that can start anywhere, and pause along the way. */
 export async function pointerOf(page: Page, kind: keyof typeof EVENTS) {
   const session = await page.context().newCDPSession(page);
   let at: Point = { x: 0, y: 0 };
 
-  function send(phase: 'down' | 'move' | 'up', point: Point) {
+  function send(phase: 'down' | 'move' | 'up', point: Point, timestamp?: number) {
     at = point;
     return kind === 'mouse'
       ? session.send('Input.dispatchMouseEvent', {
@@ -66,11 +69,13 @@ export async function pointerOf(page: Page, kind: keyof typeof EVENTS) {
           button: 'left',
           buttons: phase === 'up' ? 0 : 1,
           clickCount: 1,
+          timestamp,
           ...at,
         })
       : session.send('Input.dispatchTouchEvent', {
           type: EVENTS.touch[phase],
           touchPoints: phase === 'up' ? [] : [at],
+          timestamp,
         });
   }
 
@@ -81,11 +86,15 @@ export async function pointerOf(page: Page, kind: keyof typeof EVENTS) {
       for (let step = 0; step < steps; step++) await send('move', { ...at, y: at.y + dy / steps });
     },
     tap: (point: Point) => Promise.all([pointer.down(point), pointer.up()]),
-    /** The first move follows at once, or a slow machine would make a long press of it. */
-    async drag(point: Point, dy: number) {
-      await Promise.all([pointer.down(point), pointer.moveBy(dy / 4, 1)]);
-      await pointer.moveBy((dy * 3) / 4, 3);
-      await pointer.up();
+    async drag({ x, y }: Point, dy: number, pace: keyof typeof PACES = 'braking') {
+      const startedAt = Date.now();
+      const times = [0, ...PACES[pace]].map(ms => (startedAt + ms) / 1000);
+      const reach = (phase: 'down' | 'move' | 'up', quarter: number) =>
+        send(phase, { x, y: y + (dy * quarter) / 4 }, times[quarter]);
+      // The first move follows at once, or a slow machine would make a long press of it.
+      await Promise.all([reach('down', 0), reach('move', 1)]);
+      for (const quarter of [2, 3, 4]) await reach('move', quarter);
+      await reach('up', 4);
     },
   };
   return pointer;

@@ -22,6 +22,8 @@ export function usePicturePan({ layout, offset, left, zoom, jumpTo, shiftTo }: V
   const start = useSharedValue({ x: 0, y: 0, left: 0, offset: 0 });
   const wasOffered = useSharedValue(false);
   const coast = useSharedValue(0);
+  /** Where the finger was last, and its latest step along each axis. */
+  const finger = useSharedValue({ x: 0, y: 0, stepX: 0, stepY: 0 });
 
   useAnimatedReaction(
     () => coast.get(),
@@ -43,6 +45,7 @@ export function usePicturePan({ layout, offset, left, zoom, jumpTo, shiftTo }: V
           cancelAnimation(left);
           wasOffered.set(false);
           start.set({ x: absoluteX, y: absoluteY, left: left.get(), offset: offset.get() });
+          finger.set({ x: absoluteX, y: absoluteY, stepX: 0, stepY: 0 });
         })
         .onTouchesMove(({ allTouches, pointerType }, gesture) => {
           const touch = allTouches[0];
@@ -57,20 +60,23 @@ export function usePicturePan({ layout, offset, left, zoom, jumpTo, shiftTo }: V
             wasOffered.set(true);
           }
         })
-        .onUpdate(({ absoluteX, absoluteY }) => {
-          const from = start.get();
-          shiftTo(from.left - (absoluteX - from.x) / zoom.get());
-          jumpTo(from.offset - (absoluteY - from.y) / zoom.get());
+        .onUpdate(({ absoluteX: x, absoluteY: y }) => {
+          const [from, last] = [start.get(), finger.get()];
+          shiftTo(from.left - (x - from.x) / zoom.get());
+          jumpTo(from.offset - (y - from.y) / zoom.get());
           coast.set(offset.get());
+          finger.set({ x, y, stepX: x - last.x || last.stepX, stepY: y - last.y || last.stepY });
         })
         .onEnd(({ velocityX, velocityY, pointerType }, wasLetGo) => {
           if (!wasLetGo || pointerType === PointerType.MOUSE) return;
           const scale = zoom.get();
+          const { stepX, stepY } = finger.get();
           const slowTo = (end: number, speed: number) =>
             end > 0 ? withDecay({ velocity: -speed / scale, clamp: [0, end] }) : 0;
-          coast.set(slowTo(maxOffset(layout, scale), velocityY));
-          left.set(slowTo(maxLeft(layout, scale), velocityX));
+          // The velocity comes from a fitted curve, which points backwards after a sudden stop.
+          if (velocityY * stepY > 0) coast.set(slowTo(maxOffset(layout, scale), velocityY));
+          if (velocityX * stepX > 0) left.set(slowTo(maxLeft(layout, scale), velocityX));
         }),
-    [layout, offset, left, zoom, jumpTo, shiftTo, start, wasOffered, coast],
+    [layout, offset, left, zoom, jumpTo, shiftTo, start, wasOffered, coast, finger],
   );
 }
