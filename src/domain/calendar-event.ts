@@ -1,13 +1,18 @@
 import dayjs from 'dayjs';
-import { hasTimeOfDay, type LocalTime, toLocalTime } from './local-time';
+import { hasTimeOfDay, type LocalTime, toDate, toLocalTime } from './local-time';
 import type { Task } from './task';
 import { cutText } from './text';
 
 const NOTES_LIMIT = 1000;
 const DEFAULT_DURATION_MINUTES = 30;
-const TIMED_ALERT_MINUTES = 15;
-/** 9:00 on the day before: counted back from midnight, a short lead would ring at night. */
-const ALL_DAY_ALERT_MINUTES = 15 * 60;
+
+/** In minutes before the start: the usual alert, and the later ones for when its time has passed. */
+const TIMED_ALERTS = { usual: 15, later: [5, 0] };
+/** 9:00 on the day before, as a short lead would ring at night. Then 9:00 to 23:00, and 23:59. */
+const ALL_DAY_ALERTS = {
+  usual: 15 * 60,
+  later: [...Array.from({ length: 15 }, (_, hours) => -(9 + hours) * 60), -(23 * 60 + 59)],
+};
 
 /** What the user fills in. A start without a time of day makes an all-day event. */
 export interface EventDraft {
@@ -25,12 +30,18 @@ export function draftEvent(task: Task, suggestedDue: LocalTime | null, now: numb
   };
 }
 
-export function eventOf(task: Task, draft: EventDraft) {
+function alertMinutesBefore(start: LocalTime, now: number): number {
+  const { usual, later } = hasTimeOfDay(start) ? TIMED_ALERTS : ALL_DAY_ALERTS;
+  const minutesLeft = (toDate(start).getTime() - now) / 60_000;
+  return [usual, ...later].find(minutes => minutes < minutesLeft) ?? usual;
+}
+
+export function eventOf(task: Task, draft: EventDraft, now: number) {
   return {
     ...draft,
     title: draft.title.trim(),
     notes: cutText(task.ocrText ?? '', NOTES_LIMIT),
-    alertMinutesBefore: hasTimeOfDay(draft.start) ? TIMED_ALERT_MINUTES : ALL_DAY_ALERT_MINUTES,
+    alertMinutesBefore: alertMinutesBefore(draft.start, now),
   };
 }
 

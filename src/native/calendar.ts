@@ -19,6 +19,7 @@ export interface NewEvent {
   start: LocalTime;
   /** Not used for an all-day event. */
   durationMinutes: number;
+  /** Negative for an alert during an all-day event. */
   alertMinutesBefore: number;
 }
 

@@ -1,4 +1,5 @@
 import { draftEvent, preferredCalendar } from '@/domain/calendar-event';
+import { toDate, toLocalTime } from '@/domain/local-time';
 import { launchWithTasks } from '../../test/launch';
 
 const draft = { title: ' Pay ', start: '2027-05-05T10:00', durationMinutes: 30 };
@@ -21,6 +22,25 @@ test('a double tap makes one event, with an alert and capped notes', async () =>
     { ...draft, title: 'Pay', calendarId: 'home', notes: 'y'.repeat(1000), alertMinutesBefore: 15 },
   ]);
   expect(app.tasks.get(tasks[0].id).calendarEventId).toBe('event-1');
+});
+
+test.each([
+  ['2027-05-04T09:41', '2027-05-04T10:00', '2027-05-04T09:45'],
+  ['2027-05-04T09:45', '2027-05-04T10:00', '2027-05-04T09:55'],
+  ['2027-05-04T09:58', '2027-05-04T10:00', '2027-05-04T10:00'],
+  ['2027-05-04T08:00', '2027-05-05', '2027-05-04T09:00'],
+  ['2027-05-04T09:41', '2027-05-05', '2027-05-05T09:00'],
+  ['2027-05-04T01:00', '2027-05-04', '2027-05-04T09:00'],
+  ['2027-05-04T14:10', '2027-05-04', '2027-05-04T15:00'],
+  ['2027-05-04T23:30', '2027-05-04', '2027-05-04T23:59'],
+  ['2027-05-04T09:41', '2027-05-03', '2027-05-02T09:00'],
+])('added at %s, an event for %s has its alert at %s', async (now, start, alert) => {
+  const { app, device, tasks } = await launchWithTasks(1);
+  device.clock.time = toDate(now).getTime();
+  await app.calendarEvents.add(tasks[0], { ...draft, start }, 'home');
+
+  const { alertMinutesBefore } = device.calendar.events.get('event-1');
+  expect(toLocalTime(toDate(start) - alertMinutesBefore * 60_000, true)).toBe(alert);
 });
 
 test('a task forgets its event only once that is removed', async () => {

@@ -4,7 +4,7 @@ import { takeTurns } from '@/domain/turns';
 import type { WritableCalendar } from '@/native/calendar';
 import type { Core } from './core';
 
-export function createCalendarEvents({ device: { calendar }, tasks }: Core) {
+export function createCalendarEvents({ device: { calendar, now }, tasks }: Core) {
   // One change at a time, so that a second tap finds the first one's event.
   const inTurn = takeTurns();
 
@@ -25,7 +25,8 @@ export function createCalendarEvents({ device: { calendar }, tasks }: Core) {
       inTurn(async () => {
         const task = tasks.get(id);
         if (!task || task.calendarEventId) return;
-        const calendarEventId = await calendar.createEvent({ ...eventOf(task, draft), calendarId });
+        const event = { ...eventOf(task, draft, now()), calendarId };
+        const calendarEventId = await calendar.createEvent(event);
         tasks.update(id, { calendarEventId, calendarEventStart: draft.start });
       }),
 
