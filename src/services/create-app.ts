@@ -39,7 +39,7 @@ export function createApp(device: Device) {
     calendarEvents: createCalendarEvents(core),
     summaries: createSummaries(core),
     widgetSync: createWidgetSync(core),
-    recovery: createRecovery(core),
+    recovery: createRecovery(core, recognition),
     backup: createBackup(core, recognition),
   };
 
@@ -68,12 +68,12 @@ export function createApp(device: Device) {
     if (lifetime.hasEnded()) return;
     services.summaries.start();
     services.widgetSync.start();
+    recognition.resume();
     // Both keep what they couldn't finish for the next launch.
     await services.taskRemoval
       .finishInterrupted()
       .then(services.recovery.run)
       .catch(() => {});
-    recognition.resume();
     startWarmUp(core);
   }
 

@@ -16,9 +16,9 @@ function recognized(task: Task, lines: string[]): Partial<Task> {
   };
 }
 
-/** Reads slices one at a time. The latest request goes first, as the user is looking at it. */
+/** Reads slices one at a time: the latest request, as the user is looking at it, then from the top. */
 export function createRecognition({ device, tasks, lifetime }: Core) {
-  const waiting: string[] = [];
+  const requested: string[] = [];
   let isWorking = false;
 
   async function read({ id, sliceUri, sliceWidth, sliceHeight }: Task): Promise<void> {
@@ -32,13 +32,18 @@ export function createRecognition({ device, tasks, lifetime }: Core) {
     }
   }
 
+  function next(): Task | undefined {
+    for (let id = requested.pop(); id; id = requested.pop()) {
+      const task = tasks.get(id);
+      if (task?.ocrState === 'pending') return task;
+    }
+    return tasks.getState().inOrder.find(task => task.ocrState === 'pending');
+  }
+
   async function work(): Promise<void> {
     if (isWorking) return;
     isWorking = true;
-    for (let id = waiting.shift(); id && !lifetime.hasEnded(); id = waiting.shift()) {
-      const task = tasks.get(id);
-      if (task?.ocrState === 'pending') await read(task);
-    }
+    for (let task = next(); task && !lifetime.hasEnded(); task = next()) await read(task);
     isWorking = false;
   }
 
@@ -46,15 +51,10 @@ export function createRecognition({ device, tasks, lifetime }: Core) {
     /** The text that the task has stays until there is a new one. */
     recognize(id: string): void {
       if (tasks.get(id)?.ocrState !== 'pending') tasks.update(id, { ocrState: 'pending' });
-      waiting.unshift(id);
+      requested.push(id);
       void work();
     },
     /** Takes up every task that is still waiting: after a restart, a recovery or an import. */
-    resume(): void {
-      for (const task of tasks.getState().inOrder) {
-        if (task.ocrState === 'pending') waiting.push(task.id);
-      }
-      void work();
-    },
+    resume: () => void work(),
   };
 }

@@ -1,5 +1,6 @@
+import { createApp } from '@/services/create-app';
 import { DAY } from '../../test/fake-device';
-import { launch, launchWithTasks } from '../../test/launch';
+import { launch, launchWithTasks, settle } from '../../test/launch';
 
 test('when the store comes back empty, every slice becomes a task again', async () => {
   const { device, app, tasks } = await launchWithTasks(25);
@@ -36,4 +37,33 @@ test('a task whose files are gone keeps its text', async () => {
   const { device, tasks } = await launchWithTasks(1);
   device.files.kept.clear();
   expect((await launch(device)).tasks.get(tasks[0].id)).toEqual(tasks[0]);
+});
+
+test('an empty thumbnail is made again', async () => {
+  const { device, app, tasks } = await launchWithTasks(1);
+  await app.stop();
+  device.storage.values.clear();
+  device.files.kept.set(tasks[0].thumbUri, new Uint8Array());
+
+  await launch(device);
+  expect(device.files.slices.hasBytes(tasks[0].thumbUri)).toBe(true);
+});
+
+test.each([0, 20])('text is read while recovery has got no further than %i slices', async count => {
+  const { device, app, tasks } = await launchWithTasks(25);
+  app.tasks.update(tasks[0].id, { ocrState: 'pending' });
+  app.tasks.remove(tasks.slice(1).map(task => task.id));
+  await app.stop();
+  const { open } = device.images;
+  let opens = 0;
+  device.images.open = uri =>
+    opens++ < count ? settle().then(() => open(uri)) : new Promise(() => {});
+
+  const restarted = createApp(device);
+  await restarted.open();
+  void restarted.start();
+  while (opens <= count) await settle();
+  await settle();
+  const states = restarted.tasks.getState().inOrder.map(task => task.ocrState);
+  expect(states).toEqual(Array(count + 1).fill('done'));
 });
