@@ -57,3 +57,12 @@ test('leaving counts after a dialog whose request never settled', async () => {
 
   expect(seen).toEqual(['background']);
 });
+
+test('leaving counts in a run that began after such a dialog', async () => {
+  void withSystemDialog(() => new Promise(() => {}));
+  await appState.showDialog();
+  const { seen } = watch();
+  appState.leave();
+
+  expect(seen).toEqual(['background']);
+});

@@ -18,7 +18,8 @@ export const lifecycle: Lifecycle = {
   onChange(listener) {
     let presence: AppPresence =
       AppState.currentState === 'background' ? 'background' : 'foreground';
-    let excused: symbol | null = null;
+    // A request from before Android recreated the activity never settles, and has had its pause.
+    let excused = dialogRequest;
 
     const subscription = AppState.addEventListener('change', state => {
       // iOS is 'inactive' under a system prompt, Control Center or the app switcher.

@@ -84,6 +84,18 @@ it.each([true, false])('settles every mark after a kill at the prompt, answered 
   await expectRecovery();
 });
 
+// Android drops the answer only when it destroys the activity, which also ends the run.
+it('can delete again in the run after a request that is never answered', async () => {
+  const { app, photos, deleteAll, expectRecovery } = await prepare();
+  photos.confirmsDeletion = () => new Promise(() => {});
+
+  void deleteAll();
+  await settle();
+  expect(photos.deleteRequests).toHaveLength(1);
+  await app.stop();
+  await expectRecovery();
+});
+
 it.each(['once', 'from then on'])('reports the truth when any write fails %s', async how => {
   for (const index of await everyWrite()) {
     const { app, device, photos, kill, deleteAll, expectSettled, expectRecovery } = await prepare();
