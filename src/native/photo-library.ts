@@ -14,7 +14,7 @@ export interface ScreenshotPage {
 }
 
 export type Sighting =
-  /** `createdAt` is given where ids are reused and the file has a capture date. */
+  /** `createdAt` is given where ids are reused. */
   | { state: 'present'; fileName: string; createdAt?: number }
   /** Deleted or, under limited access, just not shared. */
   | { state: 'notVisible' }

@@ -145,7 +145,12 @@ class Asset {
 
   async getCreationTime() {
     await later();
-    return roll.visibleAt(this.id)?.takenAt || null;
+    return roll.visibleAt(this.id)?.creationTime || null;
+  }
+
+  async getModificationTime() {
+    await later();
+    return roll.visibleAt(this.id)?.modificationTime || null;
   }
 }
 

@@ -46,7 +46,7 @@ describe('looking up', () => {
     Object.assign(roll.assets.get(id), {
       filename: 'IMG_7.jpg',
       isScreenshot: false,
-      takenAt: 5000,
+      creationTime: 5000,
     });
 
     expect(await photos.lookUp([id])).toEqual(
@@ -54,6 +54,12 @@ describe('looking up', () => {
         [id, { state: 'present', fileName: 'IMG_7.jpg', createdAt: isIos ? undefined : 5000 }],
       ]),
     );
+  });
+
+  test('a file without a capture date has the time that a listing gives it', async () => {
+    const id = roll.add({ creationTime: 0, modificationTime: 7000 });
+
+    expect((await photos.lookUp([id])).get(id).createdAt).toBe(isIos ? undefined : 7000);
   });
 
   test('a deleted, unshared or foreign id is not visible', async () => {

@@ -32,13 +32,18 @@ export async function libraryFileName(assetUri: string): Promise<string | null> 
   }
 }
 
+/** As in a listing, a file without a capture date goes by when it was last changed. */
+async function timeOf(asset: Asset): Promise<number> {
+  const takenAt = (await asset.getCreationTime()) ?? 0;
+  return takenAt > 0 ? takenAt : ((await asset.getModificationTime()) ?? 0);
+}
+
 async function lookUpOne(assetId: string): Promise<Sighting> {
   if (!library.isAssetId(assetId)) return { state: 'notVisible' };
   const fileName = await libraryFileName(library.uriOf(assetId));
   if (fileName === null) return library.lookUpNameless(assetId);
   if (!library.reusesIds) return { state: 'present', fileName };
-  const createdAt = await new Asset(library.uriOf(assetId)).getCreationTime();
-  return { state: 'present', fileName, ...(createdAt && createdAt > 0 && { createdAt }) };
+  return { state: 'present', fileName, createdAt: await timeOf(new Asset(library.uriOf(assetId))) };
 }
 
 export const photos: PhotoLibrary = {
