@@ -5,7 +5,7 @@ import { freshState, isIos, later } from './native';
 const ROOT = 'file:///mock';
 
 const state = freshState(() => {
-  for (const name of ['document', 'cache', 'groups', 'user']) {
+  for (const name of ['document', 'cache', 'groups', 'user', 'tmp']) {
     new Directory(ROOT, name).create({ intermediates: true, overwrite: true });
   }
   return {
@@ -20,7 +20,7 @@ function filesUnder(folder): string[] {
 }
 
 export const disk = Object.assign(state, {
-  /** Paths start at 'document/', 'cache/', 'groups/' or 'user/'. Gives the file's URI. */
+  /** Paths start at 'document/', 'cache/', 'groups/', 'tmp/' or 'user/'. Gives the file's URI. */
   write(path, content) {
     const file = new File(ROOT, path);
     file.create({ intermediates: true, overwrite: true });
@@ -33,9 +33,9 @@ export const disk = Object.assign(state, {
       .map(uri => decodeURIComponent(uri.slice(ROOT.length + 1)))
       .sort(),
 
-  /** Android's picker gives the user's own file, under a URI that doesn't hold its name. */
+  /** iOS gives a copy. Android gives the user's own file, under a URI that doesn't hold its name. */
   offerInPicker(name, content) {
-    const uri = disk.write(isIos ? `user/${name}` : 'user/msf:1000000042', content);
+    const uri = disk.write(isIos ? `tmp/Inbox/${name}` : 'user/msf:1000000042', content);
     state.fileToPick = { uri, name };
     return uri;
   },

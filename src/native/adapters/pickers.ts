@@ -34,7 +34,9 @@ export const pickers: Pickers = {
     // into an empty folder is ours to discard, and gets the real name.
     const folder = new Directory(scratchFolder(), 'picked');
     removeIfThere(folder);
-    await picked.copy(ensured(folder));
+    // iOS has made a copy already, in a folder that no sweep or wipe reaches.
+    if (Platform.OS === 'ios') await picked.move(ensured(folder));
+    else await picked.copy(ensured(folder));
     const [copy] = folder.list();
     if (!copy) throw new Error("The file couldn't be copied.");
     return { uri: copy.uri, name: copy.name };
