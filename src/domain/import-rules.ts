@@ -39,8 +39,22 @@ export function isNewSince(shot: Screenshot, lastVisit: number): boolean {
   );
 }
 
-/** True once no window can list the screenshot again, and no mark or task still needs its record. */
-export function isSpent(shot: Screenshot, now: number, hasTasks: (shot: Screenshot) => boolean) {
-  if (shot.createdAt >= windowStart(now, LONGEST_WINDOW)) return false;
-  return shot.status === 'deleted' || (shot.status !== 'pendingDeletion' && !hasTasks(shot));
+/**
+ * The records, given newest first, that no window can list again and that no mark or task needs. The
+ * clock may be set ahead and back, so a decision's age counts from the latest screenshot instead:
+ * one over a day old, which wasn't just taken under that same clock.
+ */
+export function spentAmong(
+  shots: readonly Screenshot[],
+  now: number,
+  hasTasks: (shot: Screenshot) => boolean,
+): Screenshot[] {
+  const provenTime = shots.find(shot => shot.createdAt < now - DAY_MS)?.createdAt ?? 0;
+  const since = windowStart(now, LONGEST_WINDOW);
+  const provenSince = windowStart(provenTime, LONGEST_WINDOW);
+  return shots.filter(shot => {
+    if (shot.createdAt >= since || shot.status === 'pendingDeletion') return false;
+    if (shot.status === 'deleted') return true;
+    return (shot.status === 'new' || shot.createdAt < provenSince) && !hasTasks(shot);
+  });
 }

@@ -199,7 +199,8 @@ test('records past 90 days are dropped, unless a mark or a task needs them', asy
   await catchUp();
   await first.stop();
 
-  device.clock.time += 89 * DAY;
+  device.clock.time += 89.5 * DAY;
+  const [recent] = addAged(device, 1.25);
   const app = createApp(device);
   await app.open();
   await app.importer.scan();
@@ -209,7 +210,21 @@ test('records past 90 days are dropped, unless a mark or a task needs them', asy
   await app.start();
   await app.stop();
   const kept = [...app.screenshots.getState().byId.keys()];
-  expect(kept.sort()).toEqual(idsOf([pending, sliced, younger]));
+  expect(kept.sort()).toEqual(idsOf([pending, sliced, younger, recent]));
+});
+
+test('decisions outlast a clock that is set far ahead and back', async () => {
+  const shots = addAged(device, 0, 29);
+  const app = await launch(device);
+  app.decide(shots, 'dismissed');
+
+  device.clock.time += 400 * DAY;
+  const takenMeanwhile = photos.add();
+  await app.importer.scan();
+  device.clock.time -= 400 * DAY;
+  await app.importer.scan();
+  expect(listed(app, 'dismissed')).toEqual(idsOf(shots));
+  expect(listed(app)).toEqual([takenMeanwhile.assetId]);
 });
 
 test('7,000 screenshots are stored in a few batches, and a scan that finds nothing new writes nothing', async () => {

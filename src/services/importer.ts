@@ -1,5 +1,5 @@
 import { causeOf } from '@/domain/failure';
-import { isSpent, windowStart } from '@/domain/import-rules';
+import { spentAmong, windowStart } from '@/domain/import-rules';
 import type { Screenshot } from '@/domain/screenshot';
 import { takeTurns } from '@/domain/turns';
 import { isGranted, type PhotoAccess } from '@/native/photo-library';
@@ -9,6 +9,7 @@ import { tasksSlicedFrom } from '@/stores/tasks';
 import type { Core } from './core';
 import { createCandidateLists, isSliced } from './import/candidate-lists';
 import { importWindow } from './import/import-window';
+import { followRenames } from './import/look-up-files';
 import { settleUnlisted } from './import/settle-unlisted';
 
 const idOf = (shot: Screenshot) => shot.assetId;
@@ -35,12 +36,12 @@ export function createImporter(core: Core) {
       : settleUnlisted(core, [...recent, ...older]);
   }
 
-  function dropSpentRecords(): void {
+  function tidyRecords(): void {
     if (!tasks.getState().loaded || lifetime.hasEnded()) return;
-    const now = device.now();
+    followRenames(core);
     const hasTasks = (shot: Screenshot) => tasksSlicedFrom(tasks.getState(), shot).length > 0;
     const stored = screenshots.getState().inOrder;
-    screenshots.remove(stored.filter(shot => isSpent(shot, now, hasTasks)).map(idOf));
+    screenshots.remove(spentAmong(stored, device.now(), hasTasks).map(idOf));
   }
 
   async function scanOnce(): Promise<void> {
@@ -53,7 +54,7 @@ export function createImporter(core: Core) {
       const listedIds = await importWindow(core, scans, since);
       const hiddenIds = new Set((await findHidden(listedIds, since, access)).map(idOf));
       scans.setState({ isImportingMore: false, failure: null, finishedUnder: access, hiddenIds });
-      dropSpentRecords();
+      tidyRecords();
     } catch (error) {
       scans.setState({ isImportingMore: false, failure: causeOf(error) });
     }
@@ -69,7 +70,7 @@ export function createImporter(core: Core) {
   }
 
   function onTasksLoaded(): void {
-    dropSpentRecords();
+    tidyRecords();
     if (isWatchingSliced) void scan();
   }
 

@@ -165,7 +165,7 @@ describe("a task's original", () => {
     limitTo(device, []);
     expect(await state()).toBe('unknown');
     photos.level = 'full';
-    photos.add({ assetId: '1', fileName: 'Cat.jpg' });
+    photos.add({ assetId: '1', fileName: 'Cat.jpg', createdAt: device.now() + 1 });
     expect(await state()).toBe('gone');
     photos.removeElsewhere('1');
     expect(await state()).toBe('gone');

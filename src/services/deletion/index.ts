@@ -1,5 +1,6 @@
 import { type Screenshot, withStatus } from '@/domain/screenshot';
 import { sourceOf, type TaskSource } from '@/domain/task';
+import { tasksSlicedFrom } from '@/stores/tasks';
 import type { Core } from '../core';
 import { startCacheClearing } from './cache-clearing';
 import { createDeleteOriginals } from './delete-originals';
@@ -15,7 +16,7 @@ export interface Original {
 
 /** The one part of the app that deletes photos, and that settles the marks for their deletion. */
 export function createDeletion(core: Core) {
-  const { device, screenshots, lifetime } = core;
+  const { device, screenshots, tasks, lifetime } = core;
   const locator = createLocator(core);
   const marks = createMarks(core, locator);
   const sliceAudit = createSliceAudit(core);
@@ -25,7 +26,10 @@ export function createDeletion(core: Core) {
     const file = sourceOf(task);
     if (!file) return { state: 'none', shot: null };
     const before = marks.recordOf(file);
+    const [sliced] = tasksSlicedFrom(tasks.getState(), file);
     const [finding] = await locator.locate([file]);
+    const relinked = sliced && tasks.get(sliced.id);
+    if (relinked && relinked.sourceFileName !== file.fileName) return originalOf(relinked);
     const shot = marks.recordOf(file);
 
     switch (finding?.whereabouts) {

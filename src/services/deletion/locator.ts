@@ -1,11 +1,12 @@
 import type { FileIdentity } from '@/domain/screenshot';
 import type { Sighting } from '@/native/photo-library';
 import type { Core } from '../core';
+import { lookUpFiles } from '../import/look-up-files';
 
 export type Whereabouts =
   | 'present'
   | 'gone'
-  /** Its id now names another file. */
+  /** Its id now goes with another name or time. */
   | 'replaced'
   /** Not found, but it may only be unshared. */
   | 'hidden'
@@ -30,8 +31,8 @@ function whereaboutsOf(file: FileIdentity, sighting: Sighting | undefined, missI
 }
 
 /** Finds files in the library by id. A look-up alone can't tell deleted from not shared. */
-export function createLocator({ device, lifetime }: Core) {
-  const { photos, lifecycle } = device;
+export function createLocator(core: Core) {
+  const { photos, lifecycle } = core.device;
   const readAccess = () => photos.access().catch(() => null);
   // Access is changed in the system's settings, so only while the user is out of the app.
   let comingsAndGoings = 0;
@@ -42,7 +43,7 @@ export function createLocator({ device, lifetime }: Core) {
     const access = await readAccess();
 
     return async files => {
-      const sightings = await photos.lookUp(files.map(file => file.assetId));
+      const sightings = await lookUpFiles(core, files);
       const hasHeld = (await readAccess()) === access && comingsAndGoings === atStart;
       const missIsProof =
         hasHeld && (access === 'full' || (access === 'limited' && wereSentForDeletion));
@@ -68,6 +69,6 @@ export function createLocator({ device, lifetime }: Core) {
   return {
     locate,
     watchDeletion,
-    start: () => lifetime.onEnd(lifecycle.onChange(() => comingsAndGoings++)),
+    start: () => core.lifetime.onEnd(lifecycle.onChange(() => comingsAndGoings++)),
   };
 }

@@ -34,6 +34,8 @@ export function createMarks({ device, screenshots, library, lifetime }: Core, lo
   let checked = new WeakSet<Screenshot>();
   let isSettling = false;
 
+  const isMarked = (file: FileIdentity) => recordOf(file)?.status === 'pendingDeletion';
+
   function record(findings: readonly Finding[]): void {
     if (lifetime.hasEnded()) return;
     const hiddenIds = new Set(reach.getState().hiddenIds);
@@ -44,7 +46,8 @@ export function createMarks({ device, screenshots, library, lifetime }: Core, lo
       if (!shot || whereabouts === 'unknown') continue;
       if (whereabouts === 'hidden') hiddenIds.add(file.assetId);
       else hiddenIds.delete(file.assetId);
-      const isLost = whereabouts === 'gone' || whereabouts === 'replaced';
+      // An import that saw the change first has lifted the mark, and the record is the new file's.
+      const isLost = whereabouts === 'gone' || (whereabouts === 'replaced' && isMarked(file));
       if (isLost && shot.status !== 'deleted') lost.push(withStatus(shot, 'deleted', device.now()));
     }
     screenshots.put(lost);
@@ -79,7 +82,7 @@ export function createMarks({ device, screenshots, library, lifetime }: Core, lo
     reach,
     recordOf,
     record,
-    isMarked: (file: FileIdentity) => recordOf(file)?.status === 'pendingDeletion',
+    isMarked,
     start(): void {
       lifetime.onEnd(library.subscribe(settleAll));
       lifetime.onEnd(screenshots.subscribe(settle));

@@ -22,7 +22,8 @@ export async function importWindow(core: Core, scans: ScanStore, since: number) 
     const known = screenshots.get(asset.assetId);
     const wasJustDeleted = known?.status === 'deleted' && known !== atStart.get(asset.assetId);
     // Its page may have been read before that, so this is no sign that it is back.
-    if (wasJustDeleted && isSameFile(known, asset)) return [];
+    if (wasJustDeleted && isSameFile(known, asset) && known.createdAt === asset.createdAt)
+      return [];
     const record = recordFor(asset, known, now);
     return record !== known && screenshotSchema.safeParse(record).success ? [record] : [];
   }

@@ -1,5 +1,6 @@
 import { isSameFile, type Screenshot, withStatus } from '@/domain/screenshot';
 import type { Core } from '../core';
+import { lookUpFiles } from './look-up-files';
 
 /**
  * A listing can skip a row, so stored screenshots that it left out are looked up by id. Marks those
@@ -12,16 +13,18 @@ export async function settleUnlisted(core: Core, unlisted: Screenshot[]): Promis
 
   const { revision } = library.getState();
   const beganWithFullAccess = await hasFullAccess();
-  const sightings = await device.photos.lookUp(unlisted.map(shot => shot.assetId));
+  const sightings = await lookUpFiles(core, unlisted);
   // A new revision may mean that access went and came back meanwhile. It also brings another scan.
   const isProof =
     beganWithFullAccess && (await hasFullAccess()) && library.getState().revision === revision;
 
   const isMissing = (shot: Screenshot) => sightings.get(shot.assetId)?.state === 'notVisible';
 
-  function hasOtherName(shot: Screenshot): boolean {
-    const sighting = sightings.get(shot.assetId);
-    return sighting?.state === 'present' && sighting.fileName !== shot.fileName;
+  function hasOtherName({ assetId }: Screenshot): boolean {
+    const sighting = sightings.get(assetId);
+    return (
+      sighting?.state === 'present' && sighting.fileName !== screenshots.get(assetId)?.fileName
+    );
   }
 
   /** The deletion service settles the pending ones. */
