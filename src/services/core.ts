@@ -25,7 +25,7 @@ export function createCore(device: Device) {
   function withSlices<Result>(job: () => Promise<Result>): Promise<Result> {
     return inTurn(async () => {
       await tasks.load();
-      if (lifetime.hasEnded()) throw new Error('The app is restarting');
+      lifetime.throwIfEnded();
       return job();
     });
   }

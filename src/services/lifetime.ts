@@ -7,6 +7,9 @@ export function createLifetime() {
 
   return {
     hasEnded: () => ended,
+    throwIfEnded(): void {
+      if (ended) throw new Error('The app is restarting');
+    },
     /** The end waits for a clean-up that returns a promise. */
     onEnd(cleanUp: CleanUp): void {
       cleanUps.push(cleanUp);

@@ -1,6 +1,7 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
-import { createFakeDevice } from '../../../test/fake-device';
-import { launch, launchWithTasks } from '../../../test/launch';
+import { createFakeDevice, DAY } from '../../../test/fake-device';
+import { listed } from '../../../test/importing';
+import { launch, launchWithTasks, settle } from '../../../test/launch';
 
 async function exportFrom(app) {
   const share = jest.spyOn(app.device.system, 'share');
@@ -34,6 +35,29 @@ test('export, wipe and import gives the same tasks and bytes, and no deletion ma
   const restarted = await launch(device);
   expect(restarted.tasks.getState().inOrder).toEqual(tasks);
   expect(restarted.screenshots.get(sources[0].assetId).status).toBe('new');
+});
+
+test('an import finds the originals that are too old for a scan', async () => {
+  const { app, device, sources } = await launchWithTasks(2);
+  const backup = await exportFrom(app);
+  await app.wipe();
+  device.clock.time += 200 * DAY;
+  device.photos.removeElsewhere(sources[1].assetId);
+
+  const restored = await launch(device);
+  await importInto(restored, backup);
+  await settle();
+  expect(listed(restored, 'sliced')).toEqual([sources[0].assetId]);
+  expect(restored.screenshots.getState().inOrder).toMatchObject([{ status: 'sliced' }]);
+});
+
+test('an empty file is left out, like a missing one', async () => {
+  const { app, device, tasks } = await launchWithTasks(1);
+  device.files.kept.set(tasks[0].sliceUri, new Uint8Array());
+  expect(Object.keys(unzipSync(await exportFrom(app)))).toEqual([
+    'tearoff-backup.json',
+    `slices/${tasks[0].thumbUri}`,
+  ]);
 });
 
 test('a backup that another tool packed again imports the same', async () => {
@@ -74,6 +98,25 @@ test('after the store came back empty, an import gives recovered tasks their rec
     'From the backup',
     'Typed since',
   ]);
+});
+
+test('text that is recognized during an import does not undo it', async () => {
+  const { app, device, tasks } = await launchWithTasks(1);
+  const [{ id }] = tasks;
+  app.taskEditing.setNote(id, 'From the backup');
+  const backup = await exportFrom(app);
+  await app.stop();
+  device.storage.values.clear();
+
+  const recovered = await launch(device);
+  const { multiSet } = device.storage;
+  jest.spyOn(device.storage, 'multiSet').mockImplementationOnce(entries => {
+    recovered.tasks.update(id, { ocrText: 'Read meanwhile' });
+    return multiSet(entries);
+  });
+  await importInto(recovered, backup);
+  await recovered.stop();
+  expect((await launch(device)).tasks.get(id).note).toBe('From the backup');
 });
 
 function withLastSliceAltered(backup) {
@@ -122,4 +165,17 @@ test('an import that runs out of space takes back what it added', async () => {
   app.device.writes.fails = write => write.startsWith('set ');
   await expect(importInto(app, backup)).rejects.toThrow('ENOSPC');
   expect([app.tasks.getState().byId.size, app.device.files.kept.size]).toEqual([0, 0]);
+});
+
+// When Android recreates the activity, the next run opens the store without waiting for this one.
+test('an import whose run has ended adds nothing', async () => {
+  const backup = await exportFrom((await launchWithTasks(1)).app);
+  const app = await launch(createFakeDevice());
+  const { files, writes } = app.device;
+  const { openReader } = files;
+  files.openReader = uri => (void app.stop(), openReader(uri));
+  writes.log.length = 0;
+
+  await expect(importInto(app, backup)).rejects.toThrow('The app is restarting');
+  expect([writes.log, files.temporary.size]).toEqual([[], 0]);
 });

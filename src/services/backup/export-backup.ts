@@ -58,7 +58,8 @@ export async function exportBackup(
     const zip = zipInto(writer);
     zip.add(MANIFEST_PATH, strToU8(JSON.stringify({ format: BACKUP_FORMAT, tasks: all })));
     await forEachFile(names, onProgress, async name => {
-      zip.add(pathInBackup(name), await files.read(files.slices.uriOf(name)));
+      const bytes = await files.read(files.slices.uriOf(name));
+      if (bytes.length > 0) zip.add(pathInBackup(name), bytes);
     });
     zip.end();
   }

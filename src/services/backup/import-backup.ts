@@ -41,14 +41,17 @@ export async function importBackup(
     // An unfinished deletion of the same task would otherwise remove it again.
     const addedIds = new Set(added.map(task => task.id));
     removals.update({ taskIds: removals.getState().taskIds.filter(id => !addedIds.has(id)) });
+    const replacing = added.filter(task => tasks.get(task.id));
     try {
       for (const [name, uri] of unpacked) await files.slices.keep(uri, name);
-      await tasks.insert(added.map(withoutPendingSummary));
+      await tasks.insert(added.filter(task => !tasks.get(task.id)));
     } catch (error) {
       for (const name of unpacked.keys()) await files.slices.remove(name);
       throw error;
     }
     unpacked.clear();
+    // At once: while an insert waits, recognition would store the recovered record over these.
+    tasks.put(replacing);
   }
 
   const reader = await files.openReader(picked.uri);
@@ -60,7 +63,7 @@ export async function importBackup(
       if (bytes) await unpack(name, bytes);
     });
 
-    const added = backup.tasks.filter(isLacking);
+    const added = backup.tasks.filter(isLacking).map(withoutPendingSummary);
     await moveIn(added);
     return { added: added.length, alreadyHere: backup.tasks.length - added.length };
   } finally {
