@@ -14,13 +14,14 @@ import {
 } from './text';
 
 const CURRENCY = anyOf(`
-  (?:US|CA?|AU?|NZ|HK|MX|R|S)?[$] [€£¥₹₩₺₽₪₱₫฿₦₴円] USD EUR GBP INR CAD AUD NZD CHF JPY CNY SEK NOK
-  DKK PLN CZK HUF BRL MXN ZAR SGD HKD AED SAR MYR IDR THB NGN KES zł Kč
+  (?:US|CA?|AU?|NZ|HK|MX|R|S)?[$] [€£¥￥₹₩₺₽₪₱₫฿₦₴円元원] USD EUR GBP INR CAD AUD NZD CHF JPY CNY SEK NOK
+  DKK PLN CZK HUF BRL MXN ZAR SGD HKD AED SAR MYR IDR THB NGN KES KSh zł Kč руб грн
 `);
 const CURRENCY_BEFORE = pattern`(?<![${LETTER}])(?:${CURRENCY}|(?:Rs|Rp|kr)\.?|RM(?!\s)) {0,2}$`;
-const RAND = /\bR ?$/;
+// "R2" and "PHP 8" are no sums.
+const ONLY_WITH_CENTS = /\b(?:R|PHP) ?$/;
 const CURRENCY_AFTER = pattern`^(?:[,.]-)? ?${anyOf(`
-  ${CURRENCY} kr euros? dollars? bucks quid rupees reais pesos
+  ${CURRENCY} kr TL euros? dollars? bucks quid rupees reais pesos
 `)}(?![${LETTER}\d])`;
 
 // 1 054,30 and 1'200.50; then 1,23,450.00, 1.249,90 and 84.20, also with a stray space in it.
@@ -69,7 +70,7 @@ function readingsOf(text: string, number: Match): Span[] {
   const following = text.slice(end, end + 16);
   const hasCents = CENTS.test(number.text);
   const [prefix] =
-    CURRENCY_BEFORE.exec(preceding) ?? (hasCents ? RAND.exec(preceding) : null) ?? [];
+    CURRENCY_BEFORE.exec(preceding) ?? (hasCents ? ONLY_WITH_CENTS.exec(preceding) : null) ?? [];
   const [suffix = ''] = CURRENCY_AFTER.exec(following) ?? [];
   const rest = following.slice(suffix.length);
   if (end - start > 16 || NOT_A_PRICE.test(rest) || PER_UNIT.test(rest)) return [];

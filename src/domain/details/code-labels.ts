@@ -3,11 +3,12 @@ import { anyOf, LETTER, matchesOf, oneLine, pattern, upTo, words } from './text'
 
 /** Words that say by themselves that a code follows. */
 const CODE_WORD = anyOf(`
-  [${LETTER}]{0,16}code otp pin m?tan pnr locator ref reference confirmation conf voucher coupon
+  [${LETTER}]{0,16}(?:code|kod[eu]?|koodi) otp pin m?tan pnr locator ref reference confirmation conf voucher coupon
   promo combination combo(?=~is) keypad buzzer token iban bic swift bsb awb utr crn rma referenz
   verwendungszweck aktenzeichen kassenzeichen gutschein r[ée]f[ée]rence réf c[óo]digo
   refer[eê]ncia localizador cup[óo][nm] (?:betalings)?kenmerk referentie codice riferimento
-  [${LETTER}]{0,12}kod ocr
+  (?:alarm|door|gate|garage)(?=~is~\\d{4})
+  clave ocr key~?safe lockbox код コード 番号 码 碼 번호
 `);
 
 /** Things that have a number, which may follow with no more said: "Order 48812". */
@@ -62,10 +63,10 @@ const CAPITALS =
   /\b(otp|pin|tan|pnr|iban|bic|bsb|awb|utr|crn|rma|pcn|ifsc|ocr|id|po|dhl|usps|dpd|gls)\b|^.|(?<=wi-?)f/g;
 
 const OTHER_KIND_BEFORE = pattern`${words(`
-  zip postal post area country dialling dress error status exit source qr tax
-`)}[ -]$`;
+  zip postal post area country dialling dress error status exit source qr tax vs
+`)}[ -]$|${anyOf('電話 郵便 전화 우편 号 號')}$`;
 const OTHER_KIND = pattern`^${words(`
-  (?:post|zip|uni|en|de|fehler|dress)code (?:code|c[óo]digo)~postal code~of
+  (?:post|zip|uni|en|de|x|fehler|dress)code (?:code|c[óo]digo)~postal code~of
 `)}`;
 
 export interface Label extends Span {

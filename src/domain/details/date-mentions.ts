@@ -2,10 +2,10 @@ import type { Chrono, ParsedComponents, ParsedResult } from 'chrono-node';
 
 import { respell } from './date-spelling';
 import type { Span } from './detail';
-import { englishDates } from './english-dates';
+import { englishDates, MAY_NAME_DAY } from './english-dates';
 import { englishChrono, localChrono } from './libraries';
 import type { Locale } from './locale';
-import { matchesOf, rankBy, withoutOverlaps } from './text';
+import { matchesOf, rankBy, upTo, withoutOverlaps } from './text';
 
 /** A day that chrono-node read, before any judgement of whether it matters. */
 export interface Mention extends Span {
@@ -19,6 +19,8 @@ export interface Mention extends Span {
 const PIECE =
   /\S[^\n]{0,239}(?=\n|$)|\S[^\n]{120,239}[a-z]{4}[.!?](?= )|\S[^\n]{0,239}(?= )|\S{1,240}/;
 const NUMERIC_DATE = /\d\/\d|\d[.-]\d\d?[.-]\d/;
+// "Moved from Monday to Friday" is no range.
+const MOVED_FROM = /\b(?:moved|rescheduled|changed|postponed) from $/i;
 const RELATIVE = 'result/relativeDate';
 /** Past this many it is a timetable, and reading on only costs time. */
 const MAX_MENTIONS = 100;
@@ -31,13 +33,10 @@ export function findMentions(text: string, takenAt: Date, locale: Locale): Menti
       const offset = piece.start + reading.index;
       const start = offset + Math.max(0, reading.text.search(/[^\s,(]/));
       const end = offset + reading.text.replace(/[\s,)]+$/, '').length;
-      return {
-        start,
-        end,
-        text: text.slice(start, end),
-        first: reading.start,
-        last: reading.end ?? undefined,
-      };
+      const span = { start, end, text: text.slice(start, end) };
+      return reading.end && MOVED_FROM.test(upTo(text, start, 20))
+        ? { ...span, first: reading.end }
+        : { ...span, first: reading.start, last: reading.end ?? undefined };
     });
     if (mentions.push(...withoutOverlaps(inPiece)) >= MAX_MENTIONS) break;
   }
@@ -47,7 +46,7 @@ export function findMentions(text: string, takenAt: Date, locale: Locale): Menti
 /** Every parser's readings, the most trusted first. */
 function readingsOf(text: string, takenAt: Date, { language, dayFirst }: Locale): ParsedResult[] {
   const read = (parser?: Chrono) => (parser?.parse(text, takenAt) ?? []).filter(namesDay);
-  const english = read(englishDates());
+  const english = MAY_NAME_DAY.test(text) ? read(englishDates()) : [];
   // The region orders 05/06, whatever the language. The British parser can't read "May 12".
   const byRegion = dayFirst && NUMERIC_DATE.test(text) ? read(englishChrono().GB) : english;
   const longestFirst = rankBy(
@@ -71,6 +70,11 @@ export function isWeekdayOnly({ first }: Mention): boolean {
   return first.isCertain('weekday') && !first.isCertain('day');
 }
 
+/** "12 May", but not "today 9:12" or "in 3 days". */
+export function isNumbered({ text, first }: Mention): boolean {
+  return /\d/.test(text.replace(/\d\d?[:.]\d\d(?!\.)/, '')) && !first.tags().has(RELATIVE);
+}
+
 /** "Saturday" above "15 May" is that day, not the coming Saturday as well. */
 function joinWeekdays(text: string, mentions: Mention[]): Mention[] {
   const joined: Mention[] = [];
@@ -89,6 +93,6 @@ function joinWeekdays(text: string, mentions: Mention[]): Mention[] {
 function dayNamedBy(weekday: Mention, day: Mention): Mention | undefined {
   if (!isWeekdayOnly(weekday) || weekday.first.isCertain('hour') || isWeekdayOnly(day))
     return undefined;
-  const isNumbered = /\d/.test(day.text) && !day.first.tags().has(RELATIVE);
-  return isNumbered || day.first.date().getDay() === weekday.first.get('weekday') ? day : undefined;
+  const headsDay = weekday.start < day.start && isNumbered(day);
+  return headsDay || day.first.date().getDay() === weekday.first.get('weekday') ? day : undefined;
 }

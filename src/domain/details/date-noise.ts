@@ -1,4 +1,4 @@
-import { isWeekdayOnly, type Mention } from './date-mentions';
+import { isNumbered, isWeekdayOnly, type Mention } from './date-mentions';
 import type { DateRole } from './date-roles';
 import { WEEKDAY } from './english-dates';
 import { anyOf, LETTER, pattern, words, type Surroundings } from './text';
@@ -6,8 +6,9 @@ import { ODD_MINUTE } from './times';
 
 const NOW = pattern`^${anyOf('now jetzt maintenant ahora nu ora adesso agora nyt sekarang')}$`;
 const AGO = pattern`${words('ago geleden fa sedan il~y~a hace vor(?=~\\d+~[a-z])')}`;
+// "On" is a Wednesday to the Swedish parser, and "in a" a year to the German one.
 const VAGUE = pattern`^(?:the )?(?:this|next|last|past) ?(?:\d+ )?(?:week|month|year|quarter|day|hour)s?$|
-  weekday|^(?:on )?weekend$|\b(?:a|few) (?:sec|min)|^[+-]`;
+  ^(?:on|in an?)$|weekday|^(?:on )?weekend$|\b(?:a|few) (?:sec|min)|^[+-]`;
 const DURATION = pattern`^${words('for after für pendant pour por durante voor per')}`;
 const FRACTION = /^\d\d?\/\d\d?$/;
 const INTRODUCES_DAY = pattern`${words(`
@@ -16,17 +17,22 @@ const INTRODUCES_DAY = pattern`${words(`
 const MEASURE = pattern`^ ?${words(`
   cups? tsp tbsp teaspoons? tablespoons? inch(?:es)? lbs? oz miles? hours? of off price stars?
 `)}`;
-const KEPT = /\b(valid|held|hold it|available|kept) $/i;
+const KEPT = /\b(valid|held|(?:hold|keep) (?:it|them)|available|kept) $/i;
 const CARD_EXPIRY = /\b(visa|mastercard|amex|card)\b.*\b(exp\w*|thru)\W*$/i;
 const SHORT_WORD = pattern`^[${LETTER}]{2,3}\.?$`;
 const VERSION = /\b(v|version|build|ios|android)\.? ?$/i;
 const NAMED_DAY = pattern`${words('happy black cyber throwback')} $`;
+const WEEKDAY_IN_TITLE = /^[A-Z][a-z]+day (?!(?:Morning|Afternoon|Evening|Night)\W*$)[A-Z][a-z]/;
 const SALES_TALK = pattern`${words(`
   order shop buy join sign~up start started try download subscribe save apply us are~you usa
 `)} $`;
 // "Guten Morgen" and "por la mañana" are mornings, not tomorrow.
 const MORNING = pattern`${words('guten goede la esta')} (?:morgen|mañana)$`;
 const DAY_TO_DAY = pattern`${WEEKDAY} ?- ?${WEEKDAY}`;
+const HOURS_ABOVE = pattern`${words(`
+  hours opening~times öffnungszeiten horaires horarios? openingstijden orari
+`)}:?$|^[${LETTER} .:-]{3,22}(?:\d[\d:. apmh]{0,8}- ?\d[\d:. apmuhr]{0,8}|closed)$`;
+const RULED_OUT = pattern`${words(`can'?t~(?:do|make)(?:~it)? instead~of`)} $`;
 const CALLED_OFF = pattern`^ (?:has been|was|is) ${words('moved rescheduled postponed cancell?ed')}`;
 
 /** Whether words that read as a date are really prose, a number, or part of an app's own screen. */
@@ -41,6 +47,7 @@ export function isNoise(
 
   if (NOW.test(text) || VAGUE.test(text) || VERSION.test(near.before)) return true;
   if (MORNING.test(near.before + text) || CALLED_OFF.test(near.after)) return true;
+  if (RULED_OUT.test(near.before)) return true;
   // Outside a sentence, "2 days ago" is when something was posted.
   if (AGO.test(text))
     return role === 'record' || !(role === 'due' || /\b[a-z]+ $/.test(near.before));
@@ -52,8 +59,12 @@ export function isNoise(
   if (isWeekdayOnly(mention)) {
     if ((role !== 'event' && isOpeningHours(mention, near)) || NAMED_DAY.test(near.before))
       return true;
+    // "The Sunday Times"
+    const isTitle = WEEKDAY_IN_TITLE.test(text + near.after) && !/\d/.test(near.after + near.below);
+    if (isTitle && !isIntroduced) return true;
     // "Sun cream", "so gut"
-    if (SHORT_WORD.test(text) && (!isIntroduced || /\b(the|el) $/i.test(near.before))) return true;
+    const isPlanned = isIntroduced || /^ \d\d?-\d/.test(near.after);
+    if (SHORT_WORD.test(text) && (!isPlanned || /\b(the|el) $/i.test(near.before))) return true;
   }
   return !isIntroduced && isStamp(mention, near, takenAt);
 }
@@ -62,17 +73,22 @@ function isOtherFraction(text: string, { above, before, after }: Surroundings): 
   return text === '24/7' || MEASURE.test(after) || CARD_EXPIRY.test(`${above} ${before}`);
 }
 
-/** "Order today", "today's news", "Today I want to talk about…" */
+/** "Order today", "today's news", "it was hot today", "Today I want to talk about…" */
 function isFigureOfSpeech(today: string, near: Surroundings, isIntroduced: boolean): boolean {
   const opensSentence =
     today === 'Today' &&
     !isIntroduced &&
     /^,? (?:[I|] )?[a-z]/.test(near.after) &&
     !/\d/.test(near.after);
-  return opensSentence || SALES_TALK.test(near.before) || /^'s/i.test(near.after);
+  const isOver = /\b(?:was|were)\b(?! \w+ing)[^.,!?]*$/i.test(near.before) && !isIntroduced;
+  return opensSentence || isOver || SALES_TALK.test(near.before) || /^'s/i.test(near.after);
 }
 
-function isOpeningHours({ text, first, last }: Mention, { before, after }: Surroundings): boolean {
+function isOpeningHours(
+  { text, first, last }: Mention,
+  { above, before, after }: Surroundings,
+): boolean {
+  if (before === '' && HOURS_ABOVE.test(above)) return true;
   if (last && last.get('weekday') !== first.get('weekday')) return true;
   if (/^closed\W+opens $/i.test(before)) return true;
   return DAY_TO_DAY.test(before.slice(-12) + text + after.slice(0, 12));
@@ -89,8 +105,7 @@ function isStamp(mention: Mention, near: Surroundings, takenAt: Date): boolean {
 
   const hasClock = /\d:\d\d/.test(text + near.after);
   if (!isWeekdayOnly(mention)) {
-    const isNumbered = /\d/.test(text.replace(/\d\d?[:.]\d\d/, ''));
-    return isOver && !isNumbered && (!hasClock || first.isCertain('hour'));
+    return isOver && !isNumbered(mention) && (!hasClock || first.isCertain('hour'));
   }
   if (hasClock) return ODD_MINUTE.test(text + near.after);
   return !/[\d ]/.test(text) && !/^\d\d?(:\d[05]| ?[ap]m)/i.test(near.below);

@@ -9,7 +9,7 @@ const CUES: [DateRole, string][] = [
     `due overdue deadline payable (?:pay|paid|received|submitted|returned)~(?:by|before)
      last~(?:date|day) f[äa]llig(?:keit[a-z]*)? zahlbar zahlungsziel [a-z]*frist [ée]ch[ée]ance
      l[íi]mite vencimi?ento vence plazo vervaldatum uiterlijk scadenza förfallodatum förfaller
-     eräpäivä`,
+     eräpäivä forfall срок 期限 截止 기한`,
   ],
   [
     'limit',
@@ -21,7 +21,7 @@ const CUES: [DateRole, string][] = [
     'event',
     `appointment appt departs? departure departing boarding check~?in arriv[a-z]+ delivery
      expected estimated (?:be|being)~(?:[a-z]+ed|sent|paid) (?:re)?scheduled
-     (?:booked|confirmed)~for (?:moved|changed|postponed)~to new~date next~[a-z]+(?:~date)?
+     (?:booked|confirmed)~for (?:moved|changed|postponed)~(?:to|from) new~date next~[a-z]+(?:~date)?
      starts? pick~?up when termin abfahrt abflug zustellung lieferung rendez-vous rdv d[ée]part
      livraison cita salida entrega afspraak vertrek bezorging appuntamento consulta`,
   ],
@@ -29,7 +29,7 @@ const CUES: [DateRole, string][] = [
     'record',
     `issued? dated placed ordered purchased delivered shipped dispatched sent received paid
      posted published updated edited created modified joined seen signed booked debited credited
-     generated printed born birth dob as~of
+     generated printed taken born birth dob as~of
      (?:invoice|statement|bill|billing|order|transaction|purchase|booking)~(?:date|period) period
      last~[a-z]+ vom (?:rechnungs|bestell)datum ausgestellt bestellt zugestellt(?=~am) [ée]mise?
      livré date~de~factur[a-z]+ emisi[óo]n emitid[ao] entregado fecha~de~factura factuurdatum
@@ -38,7 +38,7 @@ const CUES: [DateRole, string][] = [
 ];
 
 const CUE = pattern`${CUES.map(([, list]) => `(${words(list)})`).join('|')}`;
-const CUE_AFTER = pattern`^[^.,\d]{0,12}${words('f[äa]llig is~the~(?:deadline|last~day)')}`;
+const CUE_AFTER = pattern`^[^.,\d]{0,12}${words('overdue past~due f[äa]llig is~the~(?:deadline|last~day)')}`;
 
 /** The nearest cue in the date's own sentence decides, of the `reach` characters since the last date. */
 export function roleOf({ lead, before, above, after }: Surroundings, reach: number): DateRole {

@@ -1,3 +1,4 @@
+import { WEEKDAY } from './english-dates';
 import type { Locale } from './locale';
 import { anyOf, CLAIMED, everywhere, LETTER, pattern, words } from './text';
 
@@ -5,26 +6,26 @@ export const MONTH = `${anyOf(`
   jan ene gen f[eé][bv] m[aä]a?r a[pbv]r ma[yijg] mei ju[nli] giu lug aug ago ao[uû] se[pt]
   o[cktu]t nov d[eéi][cz]
 `)}[${LETTER}]{0,7}`;
-const DAY = '\\d\\d?(?:st|nd|rd|th)?';
+export const DAY = '\\d\\d?(?:st|nd|rd|th)?';
 
-// Other line breaks stay, or "Table 12" above "May 14" would be 12 May 2014.
-const WRAP_IN_DATE = pattern`\n(?:
-  (?<=(?:${words('in within next this at on of de le am um à om the')}|
-    \b(?:by|on|due|until|before|in|within|[a-z]{3,6}day) ${DAY}|(?:^|\n)${DAY}) ?\n)|
-  (?<=\b${MONTH} ?\n)(?=${DAY}(?:[,.]?(?:\n|$)|[,.] | at ))
-)`;
 // A number next to a whole date is not part of it: "(8 Sep 12, 2010", "15 Oct 12 guests".
 const NUMBER_BEFORE_MONTH = pattern`\b(
   \d{1,4}(?= ${MONTH} ${DAY}, ?20\d\d)|
   \d\d?(?= ${MONTH} ${DAY}(?:\n|$))(?<=\b${MONTH} \d\d?)|
   (?!20)\d{4}(?= ${MONTH})
 ) `;
-const NUMBER_AFTER_MONTH = pattern`((?<![\d:.])${DAY}\.? ${MONTH},?) (?=(\d{1,4})\b(?![:.]\d| ?[ap]m| uhr))`;
+const NUMBER_AFTER_DATE = pattern`\b((?:(?<![:.])${DAY}\.? ${MONTH}|${MONTH}\.? ${DAY}),?)
+  [ ](?=(\d{1,4}\b%?)(?![:.]\d| ?[ap]m))`;
 const SHORT_DOTTED_DATE = pattern`(?<![\d.])(?=\d)(?<!${words('at um om kl v version')}\.? ?)
   (\d\d?)\.(0?[1-9]|1[0-2])\.(\d\d)?(?!\.?\d)`;
 const WEEK_THEN_DAY = /\b(next week),?(?: on)? ([a-z]{3,6}day)\b/gi;
+// In "Quiz night Friday" and "now until Friday", chrono-node reads today and loses the Friday.
+const NOT_TODAY = pattern`\b(?:
+  (?:night|evening|morning|afternoon)(?<!(?:this|last|the|tomorrow|day|${WEEKDAY}) [a-z]{5,9})|
+  now(?= (?:through|thru|until|till?|to)\b)
+)`;
 const DECIMAL = /(?<![\d.])\d{3,9}\.\d\d?(?![.\d])/g;
-const WITHIN = /\binnerhalb von\b|\bbinnen(?= \d+ tagen)|\bsous(?= \d+ jours)/i;
+const WITHIN = /\binnerhalb von\b|\b(?:binnen|innert)(?= \d+ tagen)|\bsous(?= \d+ jours)/i;
 
 // chrono-node's time multiplies with each length of time in a row, so "1 day 2 h 5 min" is cut after two.
 const TIME_UNIT = words(`
@@ -39,21 +40,25 @@ const TWO_UNITS_OF_MORE = pattern`(${TIME_UNIT}.{1,24}?${TIME_UNIT}).(?=.{0,24}?
 export function respell(text: string, takenAt: Date, { dayFirst }: Locale): string {
   const isYear = (digits: string) =>
     /^(19|20)\d\d$/.test(digits) || Math.abs(2000 + Number(digits) - takenAt.getFullYear()) <= 1;
+  const hide = (part: string) => CLAIMED.repeat(part.length);
 
   return text
-    .replace(everywhere(WRAP_IN_DATE), ' ')
+    .replace(/\bnoon\b/gi, 'noon')
     .replace(/\b0(?=ct)/gi, 'O')
     .replace(
       WEEK_THEN_DAY,
       (whole, week: string, day: string) => day + week.padStart(whole.length - day.length),
     )
-    .replace(DECIMAL, number => CLAIMED.repeat(number.length))
+    .replace(/\bweds\b/gi, 'Wed ')
+    .replace(/&(?<=\d &)(?= \d)/g, '-')
+    .replace(DECIMAL, hide)
+    .replace(everywhere(NOT_TODAY), hide)
     .replace(everywhere(WITHIN), within =>
       /sous/i.test(within) ? 'dans' : 'in'.padEnd(within.length),
     )
     .replace(everywhere(TWO_UNITS_OF_MORE), `$1${CLAIMED}`)
     .replace(everywhere(NUMBER_BEFORE_MONTH), `$1${CLAIMED}`)
-    .replace(everywhere(NUMBER_AFTER_MONTH), (whole, day: string, number: string) =>
+    .replace(everywhere(NUMBER_AFTER_DATE), (whole, day: string, number: string) =>
       isYear(number) ? whole : day + CLAIMED,
     )
     .replace(everywhere(SHORT_DOTTED_DATE), (whole, day: string, month: string, year?: string) => {

@@ -2,7 +2,7 @@ import type { ParsedComponents } from 'chrono-node';
 import dayjs, { type Dayjs } from 'dayjs';
 
 import { toLocalTime } from '../local-time';
-import { findMentions, isWeekdayOnly, type Mention } from './date-mentions';
+import { findMentions, isNumbered, isWeekdayOnly, type Mention } from './date-mentions';
 import { isNoise } from './date-noise';
 import { roleOf, type DateRole } from './date-roles';
 import type { Found } from './detail';
@@ -22,9 +22,14 @@ export interface FoundDate extends Found {
 const FITNESS: Record<DateRole, number> = { due: 10, limit: 8, event: 6, plain: 4, record: 0 };
 /** With no year, a day further back than this is more likely the coming one. */
 const MONTHS_BACK: Record<DateRole, number> = { due: 4, limit: 3, event: 2, plain: 3, record: 12 };
+/** A limit that passed longer ago than this is history. */
+const MAX_DAYS_LATE = 90;
 
 const LAST = pattern`${words('last past letzten? vergangenen dernier pasado afgelopen vorige scors[oa] passad[oa] förra')}`;
 const LASTS_UNTIL = pattern`${words('valid gültig valable v[áa]lido geldig')}`;
+// chrono-node reads only the "tomorrow" of "pasado mañana".
+const DAY_AFTER = /\b(?:pasado mañana|après-demain|depois de amanhã)/i;
+const TERM = pattern`^${words('within net innerhalb innert binnen sous entro')}`;
 const WITHIN_MINUTES = /\b(min|se[ck]|segund)/i;
 
 /** Dates, the best due date first. */
@@ -33,21 +38,17 @@ export function findDates(text: string, takenAt: Date, locale: Locale): FoundDat
   const dates: FoundDate[] = [];
   const mentions = findMentions(text, takenAt, locale);
 
-  for (const mention of mentions) {
+  for (const [index, mention] of mentions.entries()) {
     const near = around(text, mention);
     const role = roleOf(near, mention.start - (dates[dates.length - 1]?.end ?? 0));
     if (isNoise(mention, near, role, takenAt)) continue;
 
     const { start, end } = mention;
-    const day = dayOf(mention, near, role, today);
-    const time = timeOf(
-      mention,
-      near,
-      text
-        .slice(end, end + 200)
-        .split('\n')
-        .slice(1, 4),
-    );
+    const day = dayOf(mention, near, role, today).subtract(daysRun(mention, dates, today), 'day');
+    // A time past the next date belongs to that one.
+    const following = text.slice(end, Math.min(end + 200, mentions[index + 1]?.start ?? Infinity));
+    const [after = '', ...linesBelow] = following.split('\n', 4);
+    const time = timeOf(mention, { ...near, after, below: linesBelow[0] ?? '' }, linesBelow);
     dates.push({
       kind: 'date',
       value: toLocalTime(
@@ -62,9 +63,20 @@ export function findDates(text: string, takenAt: Date, locale: Locale): FoundDat
       fitness: fitnessOf(mention, role, day.diff(today, 'day'), time !== null),
     });
   }
-  if (mentions.length === 0) return laterToday(text, takenAt);
+  const isToday = ({ first }: Mention) => asWritten(first).isSame(today);
+  if (dates.length === 0 && mentions.every(isToday)) return laterToday(text, takenAt);
   shareColumnHeadings(text, dates);
   return rankBy(dates, date => date.fitness);
+}
+
+/** "Within 14 days" runs from the date of the letter, where it gives one. */
+function daysRun(term: Mention, earlier: FoundDate[], today: Dayjs): number {
+  if (!TERM.test(term.text) || term.first.isCertain('hour')) return 0;
+  const ages = earlier
+    .filter(date => date.fitness === 0)
+    .map(date => today.diff(date.value.slice(0, 10), 'day'))
+    .filter(age => age >= 0 && age <= MAX_DAYS_LATE);
+  return ages.length > 0 ? Math.min(...ages) : 0;
 }
 
 function laterToday(text: string, takenAt: Date): FoundDate[] {
@@ -97,7 +109,10 @@ function fitnessOf(mention: Mention, role: DateRole, daysAhead: number, hasTime:
   // "Booked 14 May" can't be a record while that day is still to come.
   if (role === 'record') return daysAhead > 0 && !last ? 2 : 0;
   // An overdue bill stays overdue, but an event that is over leaves nothing to do.
-  if (daysAhead < 0 && role !== 'due') return Number(role === 'limit' && daysAhead > -90);
+  if (daysAhead < 0 && role !== 'due')
+    return Number(role === 'limit' && daysAhead > -MAX_DAYS_LATE);
+  // Today's date with nothing said about it heads a receipt, a letter or the lock screen.
+  if (role === 'plain' && daysAhead === 0 && !hasTime && !last && isNumbered(mention)) return 0;
   const isExact = hasTime || /\d/.test(text);
   return FITNESS[role] + Number(isExact) - (daysAhead < 0 ? 0.5 : 0);
 }
@@ -123,14 +138,11 @@ function dayOf(mention: Mention, near: Surroundings, role: DateRole, today: Dayj
     if (isBygone) return day.isAfter(today) ? day.subtract(1, 'week') : day;
     return day.isBefore(today) ? day.add(1, 'week') : day;
   }
+  if (DAY_AFTER.test(near.before.slice(-10) + text) && !DAY_AFTER.test(text))
+    return day.add(1, 'day');
   if (last) {
     const isUnderWay = day.isBefore(today) && !asWritten(last).isBefore(today);
-    if (
-      isUnderWay ||
-      LASTS_UNTIL.test(near.lead) ||
-      /\b(moved|rescheduled|changed) from $/i.test(near.before)
-    )
-      return asWritten(last);
+    if (isUnderWay || LASTS_UNTIL.test(near.lead)) return asWritten(last);
   }
   if (first.isCertain('year')) return day;
   if (isBygone) return day.isAfter(today.add(1, 'month')) ? day.subtract(1, 'year') : day;

@@ -2,13 +2,15 @@ import type { LocalTime } from '../local-time';
 import { findAddresses } from './addresses';
 import { findAmounts } from './amounts';
 import { findCodes } from './codes';
-import { findDates, type FoundDate } from './dates';
+import { findDates } from './dates';
 import type { Detail, DetailContext, Found } from './detail';
 import { findLinks } from './links';
 import { readLocale } from './locale';
 import { findPasswords } from './passwords';
 import { findPhones } from './phones';
-import { claim, tidy } from './text';
+import { findReferences } from './references';
+import { claim, linesOf, tidy } from './text';
+import { unwrap } from './wraps';
 
 /** A price list or a timetable would bury everything else. */
 const MAX_OF_A_KIND = 6;
@@ -16,20 +18,22 @@ const MAX_OF_A_KIND = 6;
 /** The surest rules go first and claim their part, so an order number is never also a phone number. */
 export function scan(recognized: string, context: DetailContext) {
   const locale = readLocale(context.locale);
-  let text = tidy(recognized);
-  const take = (found: Found[]) => {
+  let text = linesOf(tidy(recognized)).join('\n');
+  const take = <T extends Found>(found: T[]) => {
     text = claim(text, found);
     return found;
   };
 
   const passwords = take(findPasswords(text));
   const links = take(findLinks(text));
+  text = unwrap(text);
   const amounts = take(findAmounts(text, locale.language));
-  const codes = [...passwords, ...take(findCodes(text))];
+  const labelled = take(findCodes(text));
   const addresses = take(findAddresses(text));
   const phones = take(findPhones(text, locale.region));
-  const dates = findDates(text, context.takenAt, locale);
-  const due: FoundDate | undefined = dates.find(date => date.fitness > 0);
+  const dates = take(findDates(text, context.takenAt, locale));
+  const codes = [...passwords, ...labelled, ...findReferences(text)];
+  const due = dates.find(date => date.fitness > 0);
   return { links, amounts, codes, addresses, phones, dates, due };
 }
 

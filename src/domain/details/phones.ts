@@ -12,7 +12,7 @@ const OTHER_NUMBERS = pattern`
   (?:^| )(?:\d\d?([./-])\d\d?\1(?:\d\d){1,2}|(?:19|20)\d\d([./-])\d\d?\2\d\d?)(?:$| |-\d\d?[./])|
   ^\d\d?[./]\d\d\.? ?- ?\d\d?[./]\d\d|^(?:19|20)\d\d ?- ?(?:19|20)\d\d$|^\d+\.\d+$|
   ^[12]\d\d?(?:\.\d{1,3}){3}$|(?:^| )\d \d \d`;
-const NORTH_AMERICAN = /^\(\d{3}\) ?\d{3}-\d{4}$/;
+const NORTH_AMERICAN = /^(?:\(\d{3}\) ?|\d{3}-)\d{3}-\d{4}$/;
 const PHONE_WORD = pattern`${words(`
   call calling ring dial text phone tel telephone ph mobile mob cell hotline helpline whatsapp
   contact reach telefon[a-z]* rufnummer rufen ruf handy mobil tél téléphone appelez appeler
@@ -82,11 +82,13 @@ function validNumber(written: string, region: string): string | null {
     dialled,
     isSupportedCountry(region) ? region : undefined,
   );
-  if (!number?.isValid()) return null;
+  if (!number?.isPossible()) return null;
+  // A range that the library doesn't know counts when it is spaced as the country's numbers are.
+  const national = number.formatNational();
+  if (!number.isValid() && !(written === national && /^0.* /.test(written))) return null;
   // North Americans never split the last four digits, so "70 68 75 71 69" is a forecast.
   if (number.countryCallingCode === '1' && !/\d{4}$/.test(written)) return null;
   // Almost any digits are a valid number in Germany, but only India leaves out the leading 0.
-  const national = number.formatNational();
   const isNationalForm = /\D/.test(national) && dialled.endsWith(national.replace(/\D/g, ''));
   const isWrittenInFull = isNationalForm || region === 'IN' || /^(\+|00)/.test(dialled);
   return isWrittenInFull ? number.number : null;

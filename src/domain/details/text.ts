@@ -50,19 +50,20 @@ export function matchesOf(text: string, regex: RegExp): Match[] {
   return matches;
 }
 
-/** Plain spaces, hyphens and apostrophes, at the same offsets. */
+/** Plain spaces, hyphens, apostrophes and full-width forms, at the same offsets. */
 export function tidy(text: string): string {
   return text
     .replace(/[^\S\n ]|[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, ' ')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/[\uff01-\uff5e]/g, wide => String.fromCharCode(wide.charCodeAt(0) - 0xfee0))
     .replace(/’/g, "'");
 }
 
 export function claim(text: string, spans: Span[]): string {
-  if (spans.length === 0) return text;
-  const characters = text.split('');
-  for (const { start, end } of spans) characters.fill(CLAIMED, start, end);
-  return characters.join('');
+  return spans.reduce(
+    (rest, { start, end }) => rest.slice(0, start) + CLAIMED.repeat(end - start) + rest.slice(end),
+    text,
+  );
 }
 
 /** Of spans that overlap, keeps the one listed first. The result is in reading order. */
@@ -84,6 +85,10 @@ export function upTo(text: string, end: number, length: number): string {
 
 export function oneLine(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
+}
+
+export function linesOf(text: string): string[] {
+  return text.split('\n').map(oneLine).filter(Boolean);
 }
 
 export interface Surroundings {

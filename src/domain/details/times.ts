@@ -1,5 +1,6 @@
 import type { Mention } from './date-mentions';
 import type { Span } from './detail';
+import { WEEKDAY } from './english-dates';
 import { anyOf, around, LETTER, matchesOf, pattern, words, type Surroundings } from './text';
 
 interface TimeOfDay {
@@ -14,11 +15,17 @@ export const ODD_MINUTE = /\d:(?!59)\d[1-46-9]/;
 
 const MERIDIEM = '[ap]\\.?m\\b';
 const AT = words('at around @ um ab om ore alle las kl[.]? klo às à');
-// 14:30, 6.30pm, 7-9pm, 14h30, 18 Uhr, "ore 21"
+/** "At 4 tomorrow" is a time, and "at 4 shops" isn't. */
+const AFTER_HOUR = words(`
+  at in for with on or then if so ok this next today tonight tomorrow ${WEEKDAY} de~la du~soir
+`);
+// 14:30, 6.30pm, 7-9pm, 14h30, 18 Uhr, "ore 21", and a bare 10-2 straight after its day
 const CLOCK = pattern`(?<![${LETTER}\d:/]|\d[.,])([01]?\d|2[0-3])(?:[:.h]([0-5]\d))?(?:
   ( ?${MERIDIEM})|(?= ?(?:-|to|and) ?(\d\d?)(?:[:.]\d\d)? ?(${MERIDIEM}))|
   (?: ?(?:uhr|uur|h)\b)|(?= ?(?:-|und|bis|en|tot) ?[\d:.]{1,5} (?:uhr|uur))|(?<=[:h]\d\d)(?!\d)|
-  (?<=${AT} [\d.]{1,5})(?=ish|[.,!?](?!\d)| ?$| (?:at|in|for|with|on)\b)
+  (?<=${AT} [\d.]{1,5})(?=ish|[.,!?](?!\d)| ?$| ${AFTER_HOUR})|
+  (?<=between \d\d?)(?= and \d\d?(?![\d ]*[a-z])| and \d\d? ${AFTER_HOUR})|(?=ish| o'?clock)|
+  (?<=^\W{1,3}(?:from )?\d\d?)(?= ?(?:-|to) ?1?\d[.!?]?$)
 )`;
 
 /** Words that may stand between a day and its time. */
@@ -30,12 +37,18 @@ const FILLER = anyOf(`
 `);
 const ONLY_FILLER = pattern`^[^${LETTER}\d]{0,6}(?:${FILLER}(?:[^${LETTER}\d]{1,4}|$)){0,3}$`;
 const SAME_CLAUSE = pattern`^[^.!?\d]{0,40}(?:${AT}|${words('between from tussen zwischen entre')}) $`;
-const THEN_THE_DAY = /^(?: ?- ?[\d:.apm ]{1,8})?(?: [A-Z]{2,4})?\W*(on )?$/;
+const HAPPENS_AT = pattern`${words(`
+  starts? starting begins? finish(?:es)? meet arrive come there you up doors(?:~open)? kick~?off
+`)} (?:is )?${AT} $`;
+const THEN_THE_DAY = /^(?: ?(?:-|and|to) ?[\d:.apm ]{1,8})?(?: [A-Z]{2,4})?\W*(on )?$/;
 const ENDS_IN_PROSE = /(\b[a-z]+ (?!for |on )[a-z]+|\byou) (for |on )?$/;
-const BEFORE_LONE_TIME = pattern`(?:${AT}|${words('by before until soir')}) (?=\d)`;
+const BEFORE_LONE_TIME = pattern`(?:${AT}|${words('by before until soir')})(?<!open until) (?=\d)`;
 // Messengers put the time inside the bubble: "see you tomorrow 10:42".
 const SENT_AT = /\b[a-z]+ [A-Za-z]*(?:day|morrow|night)[.!?]* \d\d?:\d\d(?: ?[APap][Mm])?\W*$/;
-const EVENING = pattern`${words('dinner drinks party tonight evening night pub movie concert')}`;
+const STATION = /^ (?!Read|Seen|Sent|Delivered|Edited)[A-Z]\S{3}/;
+const EVENING = pattern`${words(`
+  dinner drinks party tonight tonite evening night pub movie concert tarde noche soir sera
+`)}`;
 const MORNING = pattern`${words('morning breakfast flight train bus departs? departure boarding alarm run gym')}`;
 
 /** The time that goes with a day: part of its mention, or set apart from it as tickets do. */
@@ -56,16 +69,19 @@ export function timeOf(
         minute: first.get('minute') ?? 0,
         text: readClock(text)?.text ?? '',
       }
-    : (timeOnLine(near) ?? timeBelow(near, linesBelow) ?? timeAbove(near));
+    : (timeOnLine(near) ??
+      timeBelow(near, linesBelow) ??
+      timeAbove(near) ??
+      timeInNextSentence(near));
   return time && onFullClock(time, sentence);
 }
 
 /** "Call the dentist at 3pm" names no day, and means this one. */
 export function findLoneTime(text: string): (TimeOfDay & Span) | null {
-  for (const { end: start } of matchesOf(text, BEFORE_LONE_TIME)) {
+  for (const { text: cue, end: start } of matchesOf(text, BEFORE_LONE_TIME)) {
     const { before, after } = around(text, { start, end: start });
-    const time = readClock(after);
-    if (time?.before !== '') continue;
+    const time = readClock(cue + after);
+    if (time?.before !== cue) continue;
     return { ...onFullClock(time, before + after), start, end: start + time.text.length };
   }
   return null;
@@ -90,14 +106,22 @@ function timeBelow({ before, after }: Surroundings, lines: string[]): TimeOfDay 
 
   // A bare clock under a sentence is when that message was sent.
   const isSentence = /[a-z!?]/i.test(after) || ENDS_IN_PROSE.test(before);
-  const isRange = /^ ?(-|to) ?\d/.test(time.after);
-  return !ODD_MINUTE.test(time.text) && (isRange || (!isSentence && distance === 0)) ? time : null;
+  const isRange = /^( - |-| to )\d/.test(time.after);
+  const isPlanned = !ODD_MINUTE.test(time.text) || STATION.test(time.after);
+  return isRange || (isPlanned && !isSentence && distance === 0) ? time : null;
 }
 
-/** The status bar's clock is above a date too, so this asks for AM or PM and a quarter hour. */
+/** "Party on Saturday! It starts at 8." */
+function timeInNextSentence({ after, below }: Surroundings): TimeOfDay | null {
+  const time = readClock(`${after} ${below}`);
+  return time && HAPPENS_AT.test(time.before) ? time : null;
+}
+
+/** The status bar's clock is above a date too, so this asks for a label or a round AM or PM time. */
 function timeAbove({ above, before }: Surroundings): TimeOfDay | null {
   const time = before === '' ? readClock(above) : null;
-  const isPlanned = time && /m$/i.test(time.text) && time.minute % 15 === 0;
+  const isPlanned =
+    time && (/[a-z]{3}/i.test(time.before) || (/m$/i.test(time.text) && time.minute % 15 === 0));
   return isPlanned && ONLY_FILLER.test(time.before) ? time : null;
 }
 
@@ -129,6 +153,6 @@ function onFullClock(time: TimeOfDay, sentence: string): TimeOfDay {
 function meansAfternoon({ hour, text }: TimeOfDay, sentence: string): boolean {
   if (hour >= 12 || !/^[1-9][\d:.]*$/.test(text) || /\d ?a\.?m?\b/i.test(sentence)) return false;
   if (EVENING.test(sentence)) return true;
-  const isSpoken = /\b(at|around) \d/i.test(sentence);
+  const isSpoken = /(\bat|around|@) \d/i.test(sentence);
   return hour <= (isSpoken ? 7 : 5) && !MORNING.test(sentence);
 }
