@@ -1,10 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, useCallback, useContext, useState } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ToastClearanceContext } from '@/components/ui';
 import { StorageBanners } from './storage-banners';
+import { useToastClearance } from './use-toast-clearance';
 
 export interface PageProps {
   /** The screen's main buttons, kept above the tab bar or the home bar. */
@@ -15,11 +14,7 @@ export interface PageProps {
 export function PageFrame({ header, footer, children }: PageProps & { header: ReactNode }) {
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
-  const setToastClearance = useContext(ToastClearanceContext);
-  const [footerHeight, setFooterHeight] = useState(0);
-
-  const clearance = (tabBarHeight ?? insets.bottom) + (footer ? footerHeight : 0);
-  useFocusEffect(useCallback(() => setToastClearance(clearance), [clearance, setToastClearance]));
+  const measureFooter = useToastClearance(tabBarHeight ?? insets.bottom, !!footer);
 
   return (
     <View
@@ -34,9 +29,7 @@ export function PageFrame({ header, footer, children }: PageProps & { header: Re
       <StorageBanners />
       <View className="flex-1">{children}</View>
       {!!footer && (
-        <View
-          className="gap-2 px-4 pb-3 pt-2"
-          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+        <View className="gap-2 px-4 pb-3 pt-2" onLayout={measureFooter}>
           {footer}
         </View>
       )}

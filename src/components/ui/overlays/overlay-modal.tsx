@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
 import { Platform, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ReactNativeModal } from 'react-native-modal';
@@ -35,9 +35,10 @@ export function OverlayModal<Answer>({
   const duration = useReducedMotion() ? 1 : TRANSITION_MS;
   const isSheet = shape === 'sheet';
 
-  useEffect(() => onInterruption(() => setClosing(first => first ?? {})), [onInterruption]);
+  const close = useCallback((answer?: Answer) => setClosing(first => first ?? { answer }), []);
+  const body = useMemo(() => render(close), [render, close]);
+  useEffect(() => onInterruption(() => close()), [onInterruption, close]);
 
-  const close = (answer?: Answer) => setClosing(first => first ?? { answer });
   const dismiss = () => close();
   const report = () => onGone(closing?.answer);
 
@@ -92,7 +93,7 @@ export function OverlayModal<Answer>({
           <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
             {/* Claims touches, so that the body scrolls and only the header drags the sheet. */}
             <View className="gap-3 px-4" onStartShouldSetResponder={() => true}>
-              {render(close)}
+              {body}
             </View>
           </ScrollView>
         </View>

@@ -1,8 +1,9 @@
-import { createContext, type ReactNode, useState } from 'react';
+import { createContext, type ReactNode, useContext, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { createStore, useStore } from 'zustand';
 import { causeOf } from '@/domain/failure';
 import { Icon } from '../icon';
 import { Label } from '../label';
@@ -41,8 +42,10 @@ export function clearNotice(): void {
   Toast.hide();
 }
 
+const createClearance = () => createStore<number>(() => 0);
+
 /** The screen in front says how much of its foot a toast must stay clear of. */
-export const ToastClearanceContext = createContext<(height: number) => void>(() => {});
+export const ToastClearanceContext = createContext(createClearance());
 
 function NoticeCard({ message, isFailure, action }: Notice) {
   return (
@@ -69,25 +72,32 @@ function NoticeCard({ message, isFailure, action }: Notice) {
   );
 }
 
-export function ToastHost({ children }: { children: ReactNode }) {
-  const [clearance, setClearance] = useState(0);
+function RaisedNotice(notice: Notice) {
+  const clearance = useStore(useContext(ToastClearanceContext));
   // The library avoids the keyboard on iOS only.
   const keyboardHeight = useKeyboardState(keyboard => (keyboard.isVisible ? keyboard.height : 0));
+  return (
+    <View
+      pointerEvents="box-none"
+      className="w-full px-4"
+      style={{ paddingBottom: Math.max(clearance, keyboardHeight) }}>
+      <NoticeCard {...notice} />
+    </View>
+  );
+}
+
+const TOASTS = {
+  // The library leaves a hidden toast mounted, where a screen reader would still find its Undo.
+  notice: ({ isVisible, props }: ToastConfigParams<Notice>) =>
+    isVisible && <RaisedNotice {...props} />,
+};
+
+export function ToastHost({ children }: { children: ReactNode }) {
+  const [clearance] = useState(createClearance);
   const duration = useReducedMotion() ? 0 : 180;
 
-  // The library leaves a hidden toast mounted, where a screen reader would still find its Undo.
-  const notice = ({ isVisible, props }: ToastConfigParams<Notice>) =>
-    isVisible && (
-      <View
-        pointerEvents="box-none"
-        className="w-full px-4"
-        style={{ paddingBottom: Math.max(clearance, keyboardHeight) }}>
-        <NoticeCard {...props} />
-      </View>
-    );
-
   return (
-    <ToastClearanceContext value={setClearance}>
+    <ToastClearanceContext value={clearance}>
       {children}
       <Toast
         type="notice"
@@ -95,7 +105,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
         avoidKeyboard={false}
         bottomOffset={GAP}
         animationConfig={{ type: 'timing', duration }}
-        config={{ notice }}
+        config={TOASTS}
       />
     </ToastClearanceContext>
   );
