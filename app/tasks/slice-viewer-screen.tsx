@@ -6,7 +6,7 @@ import type { ScreenProps } from '../navigation/routes';
 
 export function SliceViewerScreen({ route }: ScreenProps<'SliceViewer'>) {
   const { slices } = useApp().device.files;
-  const task = useShownTask(route.params.taskId);
+  const task = useShownTask(route.params.taskId, whole => whole);
   return (
     <PushedPage title="Slice">
       {task && (

@@ -1,6 +1,7 @@
-import { useDeferredValue } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { Platform, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useApp } from '@/components/app-context';
 import { CalendarRow } from '@/components/calendar/calendar-row';
 import { PushedPage } from '@/components/shell/pushed-page';
 import { SummaryGroup } from '@/components/summary/summary-group';
@@ -27,15 +28,32 @@ import type { ScreenProps } from '../navigation/routes';
 const CARET_CLEARANCE = 56;
 const CONTENT = { paddingHorizontal: GUTTER, paddingBottom: GUTTER };
 
-function TaskPage({ task, justSaved }: { task: Task; justSaved?: boolean }) {
+/** The fields follow what is typed by themselves, so a keystroke renders nothing else. */
+const withoutTypedText = ({ title, titleEdited, note, ...rest }: Task) => rest;
+
+/** The top of the page is drawn first, and what lies under it as the screen slides in. */
+function BelowTheFold({ children }: { children: ReactNode }) {
+  return useDeferredValue(true, false) && children;
+}
+
+interface TaskPageProps {
+  task: ReturnType<typeof withoutTypedText>;
+  justSaved?: boolean;
+}
+
+function TaskPage({ task, justSaved }: TaskPageProps) {
   const { id, dueAt, status, ocrText, ocrState, sourceAssetId, sourceFileName } = task;
   const { details, suggestedDue } = useFindings(task);
   const { isLost, reportLost } = useSliceFile(task);
   const { shareSlice } = useHandOff();
   const toggleDone = useToggleDone();
   const deleteTask = useDeleteTask();
-  // The top of the page is drawn first, and what lies under it as the screen slides in.
-  const showsAll = useDeferredValue(true, false);
+  const { tasks } = useApp();
+
+  function withWholeTask(act: (task: Task) => unknown) {
+    const whole = tasks.get(id);
+    if (whole) act(whole);
+  }
 
   const actions = (
     <>
@@ -47,7 +65,12 @@ function TaskPage({ task, justSaved }: { task: Task; justSaved?: boolean }) {
           onPress={() => shareSlice(task.sliceUri)}
         />
       )}
-      <IconButton bare icon="trash-outline" label="Delete" onPress={() => deleteTask(task)} />
+      <IconButton
+        bare
+        icon="trash-outline"
+        label="Delete"
+        onPress={() => withWholeTask(deleteTask)}
+      />
     </>
   );
   const footer = (
@@ -57,7 +80,7 @@ function TaskPage({ task, justSaved }: { task: Task; justSaved?: boolean }) {
         grow
         look={status === 'open' ? 'primary' : 'neutral'}
         title={TOGGLES[status].title}
-        onPress={() => toggleDone(task)}
+        onPress={() => withWholeTask(toggleDone)}
       />
     </View>
   );
@@ -80,26 +103,24 @@ function TaskPage({ task, justSaved }: { task: Task; justSaved?: boolean }) {
         ) : (
           <SlicePreview taskId={id} {...pictureOf(task)} onError={reportLost} />
         )}
-        <TaskFields task={task} />
+        <TaskFields taskId={id} />
         <RowGroup>
           <DueRow id={id} dueAt={dueAt} status={status} suggestedDue={suggestedDue} />
           <CalendarRow task={task} suggestedDue={suggestedDue} />
         </RowGroup>
-        {showsAll && (
-          <>
-            <DetailsGroup id={id} dueAt={dueAt} details={details} suggestedDue={suggestedDue} />
-            <RecognizedText id={id} ocrText={ocrText} ocrState={ocrState} hasSlice={!isLost} />
-            <SummaryGroup task={task} />
-            <OriginalGroup sourceAssetId={sourceAssetId} sourceFileName={sourceFileName} />
-          </>
-        )}
+        <BelowTheFold>
+          <DetailsGroup id={id} dueAt={dueAt} details={details} suggestedDue={suggestedDue} />
+          <RecognizedText id={id} ocrText={ocrText} ocrState={ocrState} hasSlice={!isLost} />
+          <SummaryGroup task={task} />
+          <OriginalGroup sourceAssetId={sourceAssetId} sourceFileName={sourceFileName} />
+        </BelowTheFold>
       </KeyboardAwareScrollView>
     </PushedPage>
   );
 }
 
 export function TaskDetailScreen({ route: { params } }: ScreenProps<'TaskDetail'>) {
-  const task = useShownTask(params.taskId);
+  const task = useShownTask(params.taskId, withoutTypedText);
   if (!task) return <PushedPage title="Task" />;
   return <TaskPage key={task.id} task={task} justSaved={params.justSaved} />;
 }

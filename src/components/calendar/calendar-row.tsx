@@ -7,14 +7,13 @@ import type { Task } from '@/domain/task';
 import { EventForm } from './event-form';
 import { useCalendarList } from './use-calendar-list';
 
-export function CalendarRow({
-  task,
-  suggestedDue,
-}: {
-  task: Task;
+interface CalendarRowProps {
+  task: Pick<Task, 'id' | 'calendarEventId' | 'calendarEventStart'>;
   suggestedDue: LocalTime | null;
-}) {
-  const { calendarEvents, settings, dates, device } = useApp();
+}
+
+export function CalendarRow({ task, suggestedDue }: CalendarRowProps) {
+  const { calendarEvents, settings, tasks, dates, device } = useApp();
   const { sheet } = useOverlays();
   const listCalendars = useCalendarList();
   // Outlives the sheet, so that a stray swipe doesn't lose what was typed.
@@ -22,8 +21,9 @@ export function CalendarRow({
 
   async function add() {
     const calendar = preferredCalendar(await listCalendars(), settings.getState().calendarId);
-    if (!calendar) return;
-    const draft = draftEvent(task, suggestedDue, device.now());
+    const latest = tasks.get(task.id);
+    if (!calendar || !latest) return;
+    const draft = draftEvent(latest, suggestedDue, device.now());
     await sheet('Add to Calendar', close => (
       <EventForm
         draft={{ ...draft, title: typedTitle.current || draft.title }}

@@ -12,7 +12,9 @@ const HINTS: Record<Task['summaryState'], string> = {
   failed: 'Summary failed. Check your connection.',
 };
 
-export function SummaryGroup({ task }: { task: Task }) {
+type Summarized = Pick<Task, 'id' | 'ocrText' | 'summary' | 'summaryState'>;
+
+export function SummaryGroup({ task }: { task: Summarized }) {
   const { summaries, settings, device } = useApp();
   const isEnabled = useStore(settings, state => state.summariesEnabled);
   const obstacle = summaryObstacle(task, { isAvailable: device.summarizer !== null, isEnabled });

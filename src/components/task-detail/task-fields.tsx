@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { type Control, useController, useForm } from 'react-hook-form';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useApp } from '@/components/app-context';
 import { Label, Spoken } from '@/components/ui';
 import { NOTE_LIMIT, type Task, TITLE_LIMIT } from '@/domain/task';
@@ -30,9 +31,10 @@ function Field({ control, name, limit, stored, onEdit, ...input }: FieldProps) {
   const palette = usePalette();
   const [isEditing, setIsEditing] = useState(false);
 
+  const isBehind = !isEditing && value !== stored;
   useEffect(() => {
-    if (!isEditing) onChange(stored);
-  }, [isEditing, onChange, stored]);
+    if (isBehind) onChange(stored);
+  }, [isBehind, onChange, stored]);
 
   function edit(typed: string) {
     const text = limitEdit(value, name === 'title' ? typed.replace(/\r?\n/g, ' ') : typed, limit);
@@ -71,8 +73,10 @@ function Field({ control, name, limit, stored, onEdit, ...input }: FieldProps) {
 }
 
 /** The title and the note, saved as they are typed. */
-export function TaskFields({ task: { id, title, note } }: { task: Task }) {
-  const { taskEditing } = useApp();
+export function TaskFields({ taskId }: { taskId: string }) {
+  const { tasks, taskEditing } = useApp();
+  const title = useStore(tasks, () => tasks.get(taskId)?.title ?? '');
+  const note = useStore(tasks, () => tasks.get(taskId)?.note ?? '');
   const { control } = useForm<Fields>({ defaultValues: { title, note } });
   return (
     <View>
@@ -83,7 +87,7 @@ export function TaskFields({ task: { id, title, note } }: { task: Task }) {
         placeholder={title}
         limit={TITLE_LIMIT}
         stored={title}
-        onEdit={text => taskEditing.setTitle(id, text)}
+        onEdit={text => taskEditing.setTitle(taskId, text)}
         enterKeyHint="done"
         blurOnSubmit
       />
@@ -94,7 +98,7 @@ export function TaskFields({ task: { id, title, note } }: { task: Task }) {
         placeholder="Add a note"
         limit={NOTE_LIMIT}
         stored={note}
-        onEdit={text => taskEditing.setNote(id, text)}
+        onEdit={text => taskEditing.setNote(taskId, text)}
       />
     </View>
   );

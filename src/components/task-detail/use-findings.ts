@@ -4,7 +4,7 @@ import { findDetails, suggestDue } from '@/domain/details';
 import type { Task } from '@/domain/task';
 
 /** What can be acted on in a task's recognized text. */
-export function useFindings({ ocrText, capturedAt }: Task) {
+export function useFindings({ ocrText, capturedAt }: Pick<Task, 'ocrText' | 'capturedAt'>) {
   const { locale } = useApp().device.region;
   return useMemo(() => {
     if (!ocrText) return { details: [], suggestedDue: null };

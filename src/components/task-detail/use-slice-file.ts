@@ -3,7 +3,7 @@ import { useApp } from '@/components/app-context';
 import type { Task } from '@/domain/task';
 
 /** Whether a task's slice is lost: it isn't there, or it turned out not to be a picture. */
-export function useSliceFile({ sliceUri }: Task) {
+export function useSliceFile({ sliceUri }: Pick<Task, 'sliceUri'>) {
   const { files } = useApp().device;
   const [lostName, setLostName] = useState<string | null>(null);
   const reportLost = useCallback(() => setLostName(sliceUri), [sliceUri]);
