@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { aTask } from '../../test/a-task';
 import type { Task } from './task';
-import { matchedLine, searchTasks, searchWords } from './task-search';
+import { matchedLine, searchOver, searchWords } from './task-search';
 
 /** The line that a search shows, with its match in brackets. Null if the task isn't found. */
 function shown(task: Task, query: string) {
   const words = searchWords(query);
-  if (searchTasks([task], words).length === 0) return null;
+  if (searchOver([task])(words).length === 0) return null;
   const { before, match, after } = matchedLine(task, words)!;
   return `${before}[${match}]${after}`;
 }
@@ -60,7 +60,7 @@ it('follows an edit', () => {
 });
 
 it('lists every task for a query with no words', () => {
-  expect(searchTasks([aTask()], searchWords(' .- '))).toHaveLength(1);
+  expect(searchOver([aTask()])(searchWords(' .- '))).toHaveLength(1);
   expect(matchedLine(aTask(), [])).toBeNull();
 });
 
@@ -73,10 +73,23 @@ it('finds any text by any piece of it, and marks a piece of that text', () => {
       const words = searchWords(piece);
       fc.pre(words.length > 0);
       const task = aTask({ title: '', note: head + piece + tail });
-      expect(searchTasks([task], words)).toEqual([task]);
+      expect(searchOver([task])(words)).toEqual([task]);
       const { match } = matchedLine(task, words)!;
       expect(match).not.toBe('');
       expect(task.note).toContain(match);
+    }),
+  );
+});
+
+it('finds the same tasks whatever was typed before', () => {
+  const text = fc.string({ unit: fc.constantFrom(...'ab1 '), maxLength: 5 });
+  fc.assert(
+    fc.property(fc.array(text), fc.array(text), (notes, queries) => {
+      const tasks = notes.map(note => aTask({ title: '', note, ocrText: null }));
+      const search = searchOver(tasks);
+      for (const words of queries.map(searchWords)) {
+        expect(search(words)).toEqual(searchOver(tasks)(words));
+      }
     }),
   );
 });

@@ -44,12 +44,22 @@ export function searchWords(query: string): string[] {
   return query.split(/\s+/).flatMap(word => fold(word).match(/\S+/g) ?? []);
 }
 
-/** The tasks that hold every word, in their title, note or recognized text. */
-export function searchTasks(tasks: Task[], words: readonly string[]): Task[] {
-  return words.reduce(
-    (left, word) => left.filter(task => foldedTextOf(task).includes(word)),
-    tasks,
-  );
+/**
+ * Finds the tasks that hold every word, in their title, note or recognized text. One more letter
+ * looks only among the last results, and gives the same array if it rules none of them out.
+ */
+export function searchOver(tasks: readonly Task[]) {
+  let last = { words: [] as readonly string[], found: tasks };
+
+  return (words: readonly string[]): readonly Task[] => {
+    const narrows = last.words.every(earlier => words.some(word => word.includes(earlier)));
+    const among = narrows ? last.found : tasks;
+    const found = words
+      .filter(word => !narrows || !last.words.includes(word))
+      .reduce((left, word) => left.filter(task => foldedTextOf(task).includes(word)), among);
+    last = { words, found: found.length === among.length ? among : found };
+    return last.found;
+  };
 }
 
 export interface MatchedLine {

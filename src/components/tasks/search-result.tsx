@@ -1,32 +1,49 @@
-import { memo } from 'react';
-import { View } from 'react-native';
+import { createContext, memo, useContext } from 'react';
+import { Text, View } from 'react-native';
 import { Label, Touchable } from '@/components/ui';
 import type { Task } from '@/domain/task';
-import type { MatchedLine } from '@/domain/task-search';
+import { matchedLine } from '@/domain/task-search';
 import { DoneButton } from './done-button';
 import type { RunCommand } from './use-task-commands';
 
-interface SearchResultProps extends Partial<MatchedLine> {
-  task: Task;
-  run: RunCommand;
-}
+/** Reaches the rows' text directly, past the list and the buttons around it. */
+export const SearchWordsContext = createContext<readonly string[]>([]);
 
-export const SearchResult = memo(function SearchResult(props: SearchResultProps) {
-  const { task, run, isTitle, before, match, after } = props;
+function MatchedText({ task }: { task: Task }) {
+  const { isTitle, before, match, after } = matchedLine(task, useContext(SearchWordsContext)) ?? {};
   const line = (
     <>
       {before}
-      <Label
-        testID="search-match"
-        variant={isTitle ? 'strong' : 'smallStrong'}
-        tone="accent-ink"
-        className="bg-accent-muted">
+      <Text testID="search-match" className="bg-accent-muted font-semibold text-accent-ink">
         {match}
-      </Label>
+      </Text>
       {after}
     </>
   );
 
+  return (
+    <>
+      <Label
+        variant="strong"
+        tone={task.status === 'done' ? 'secondary' : 'ink'}
+        numberOfLines={match && !isTitle ? 1 : 2}>
+        {isTitle ? line : task.title}
+      </Label>
+      {!!match && !isTitle && (
+        <Label variant="small" tone="secondary" numberOfLines={2}>
+          {line}
+        </Label>
+      )}
+    </>
+  );
+}
+
+interface SearchResultProps {
+  task: Task;
+  run: RunCommand;
+}
+
+export const SearchResult = memo(function SearchResult({ task, run }: SearchResultProps) {
   return (
     <View
       testID={`task-${task.id}`}
@@ -35,17 +52,7 @@ export const SearchResult = memo(function SearchResult(props: SearchResultProps)
       <Touchable
         className="min-h-[68px] flex-1 justify-center rounded-card py-3 pr-4"
         onPress={() => run('open', task)}>
-        <Label
-          variant="strong"
-          tone={task.status === 'done' ? 'secondary' : 'ink'}
-          numberOfLines={match && !isTitle ? 1 : 2}>
-          {isTitle ? line : task.title}
-        </Label>
-        {!!match && !isTitle && (
-          <Label variant="small" tone="secondary" numberOfLines={2}>
-            {line}
-          </Label>
-        )}
+        <MatchedText task={task} />
       </Touchable>
     </View>
   );

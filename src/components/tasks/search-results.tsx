@@ -1,14 +1,60 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef } from 'react';
+import { memo, type Ref, useEffect, useMemo, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { EmptyMessage, Label, Spoken } from '@/components/ui';
 import type { Task } from '@/domain/task';
-import { matchedLine, searchTasks, searchWords } from '@/domain/task-search';
-import { SearchResult } from './search-result';
+import { searchOver, searchWords } from '@/domain/task-search';
+import { SearchResult, SearchWordsContext } from './search-result';
 import { useTaskCommands } from './use-task-commands';
 
 const STAY_AT_TOP = { disabled: true };
 const DRAWN_BEYOND_SCREEN = 100;
+
+interface FoundProps {
+  found: readonly Task[];
+}
+
+const Tally = memo(function Tally({ found, isFiltered }: FoundProps & { isFiltered: boolean }) {
+  const open = found.findLastIndex(task => task.status === 'open') + 1;
+  const tally = isFiltered
+    ? `Found ${open} open · ${found.length - open} done`
+    : 'All tasks, open and done';
+  return (
+    <Spoken text={tally} className="px-4 py-2.5">
+      <Label variant="smallStrong" tone="secondary">
+        {tally}
+      </Label>
+    </Spoken>
+  );
+});
+
+interface ResultListProps extends FoundProps {
+  ref: Ref<FlashListRef<Task>>;
+  /** The query, if it found nothing. */
+  missed: string | false;
+}
+
+/** Rows go by their place and not by their task, so a keystroke changes only the text in them. */
+const ResultList = memo(function ResultList({ ref, found, missed }: ResultListProps) {
+  const run = useTaskCommands();
+  return (
+    <FlashList
+      ref={ref}
+      data={found}
+      renderItem={({ item }) => <SearchResult task={item} run={run} />}
+      ListEmptyComponent={
+        <EmptyMessage
+          icon="search-outline"
+          message={`No task has “${missed}” in its title, note or text.`}
+        />
+      }
+      drawDistance={DRAWN_BEYOND_SCREEN}
+      maintainVisibleContentPosition={STAY_AT_TOP}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+    />
+  );
+});
 
 interface SearchResultsProps {
   open: Task[];
@@ -16,47 +62,18 @@ interface SearchResultsProps {
   query: string;
 }
 
-/** Rows go by their place and not by their task, so a keystroke changes only the text in them. */
-export const SearchResults = memo(function SearchResults({
-  open,
-  done,
-  query,
-}: SearchResultsProps) {
-  const run = useTaskCommands();
+export function SearchResults({ open, done, query }: SearchResultsProps) {
   const list = useRef<FlashListRef<Task>>(null);
-  const words = searchWords(query);
-  const [inOpen, inDone] = [searchTasks(open, words), searchTasks(done, words)];
-  const tally =
-    words.length > 0
-      ? `Found ${inOpen.length} open · ${inDone.length} done`
-      : 'All tasks, open and done';
+  const search = useMemo(() => searchOver(open.concat(done)), [open, done]);
+  const words = useMemo(() => searchWords(query), [query]);
+  const found = search(words);
 
   useEffect(() => list.current?.scrollToTop({ animated: false }), [query]);
 
   return (
-    <>
-      <Spoken text={tally} className="px-4 py-2.5">
-        <Label variant="smallStrong" tone="secondary">
-          {tally}
-        </Label>
-      </Spoken>
-      <FlashList
-        ref={list}
-        data={inOpen.concat(inDone)}
-        renderItem={({ item }) => (
-          <SearchResult task={item} run={run} {...matchedLine(item, words)} />
-        )}
-        ListEmptyComponent={
-          <EmptyMessage
-            icon="search-outline"
-            message={`No task has “${query.trim()}” in its title, note or text.`}
-          />
-        }
-        drawDistance={DRAWN_BEYOND_SCREEN}
-        maintainVisibleContentPosition={STAY_AT_TOP}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
-      />
-    </>
+    <SearchWordsContext value={words}>
+      <Tally found={found} isFiltered={words.length > 0} />
+      <ResultList ref={list} found={found} missed={found.length === 0 && query} />
+    </SearchWordsContext>
   );
-});
+}
