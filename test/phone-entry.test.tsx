@@ -1,5 +1,5 @@
 // Boots the real entry point, with its real adapters, over doubles of the native libraries.
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import { aPicture, isIos, phone } from './doubles';
 
@@ -24,13 +24,6 @@ const SNAPSHOT = `${isIos ? 'groups/group.app.tearoff' : 'document'}/widget/snap
 const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
 const widgetSnapshot = () => JSON.parse(phone.disk.text(SNAPSHOT));
 
-/** Jest lays nothing out, and the Slicer draws only once it knows its room. */
-function layOut() {
-  const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 600 } };
-  const views = screen.root.findAll(node => node.type === 'View' && node.props.onLayout);
-  act(() => views.forEach(view => view.props.onLayout({ nativeEvent })));
-}
-
 test("a screenshot becomes a task, which the widget's link opens after a restart", async () => {
   const assetId = phone.photoRoll.add({ picture: BILL });
   render(<PhoneRoot />);
@@ -38,8 +31,6 @@ test("a screenshot becomes a task, which the widget's link opens after a restart
   expect(phone.shell.splashIsHidden).toBe(true);
 
   fireEvent.press(await screen.findByTestId(`candidate-${assetId}`));
-  await screen.findByText('Save slice');
-  layOut();
   await waitFor(() => expect(screen.getByTestId('slicer-image')).not.toBeBusy());
   await press('Save slice');
 

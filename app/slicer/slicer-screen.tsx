@@ -3,13 +3,15 @@ import { SlicerControls } from '@/components/slicer/slicer-controls';
 import { SlicerMenu } from '@/components/slicer/slicer-menu';
 import { SlicerStage } from '@/components/slicer/slicer-stage';
 import { useSavedBands } from '@/components/slicer/use-saved-bands';
-import { useSaving } from '@/components/slicer/use-saving';
+import type { Afterwards } from '@/components/slicer/use-saving';
 import { useSliceSource } from '@/components/slicer/use-slice-source';
 import { useSlicing } from '@/components/slicer/use-slicing';
 import { notify, TextButton } from '@/components/ui';
 import { PictureFrame } from '@/components/viewer/picture-frame';
 import { usePicture } from '@/components/viewer/use-picture';
 import { GRIP } from '@/domain/band-drag';
+import type { Screenshot } from '@/domain/screenshot';
+import type { Task } from '@/domain/task';
 import type { ScreenProps } from '../navigation/routes';
 
 export function SlicerScreen({ route, navigation }: ScreenProps<'Slicer'>) {
@@ -17,15 +19,19 @@ export function SlicerScreen({ route, navigation }: ScreenProps<'Slicer'>) {
   const opened = usePicture(uri, reportedSize);
   const slicing = useSlicing(opened.picture);
 
-  const saving = useSaving(slicing, shot, (task, afterwards) => {
-    if (afterwards === 'stay' || !navigation.isFocused()) return notify('Slice saved to Tasks');
-    // Replacing this screen makes Back from the task skip it.
-    navigation.replace('TaskDetail', { taskId: task.id, justSaved: true });
-  });
-  const saved = useSavedBands(shot, saving.taskIds);
+  const [saved, addSaved] = useSavedBands(shot);
 
-  function moveOn(assetId: string | null) {
-    if (assetId) navigation.replace('Slicer', { assetId });
+  function afterSave(task: Task, afterwards: Afterwards) {
+    if (afterwards === 'leave' && navigation.isFocused()) {
+      // Replacing this screen makes Back from the task skip it.
+      return navigation.replace('TaskDetail', { taskId: task.id, justSaved: true });
+    }
+    addSaved(task);
+    notify('Slice saved to Tasks');
+  }
+
+  function moveOn(next: Screenshot | undefined) {
+    if (next) navigation.replace('Slicer', { assetId: next.assetId });
     else navigation.goBack();
   }
 
@@ -35,7 +41,7 @@ export function SlicerScreen({ route, navigation }: ScreenProps<'Slicer'>) {
       leading={<TextButton title="Cancel" onPress={() => navigation.goBack()} />}
       actions={<SlicerMenu editor={slicing?.editor} shot={shot} onDecided={moveOn} />}
       footer={
-        !opened.failure && <SlicerControls slicing={slicing} saving={saving} hasOriginal={!!shot} />
+        !opened.failure && <SlicerControls slicing={slicing} shot={shot} onSaved={afterSave} />
       }>
       <PictureFrame state={opened} margin={GRIP.height}>
         {layout => <SlicerStage uri={uri} layout={layout} slicing={slicing} saved={saved} />}

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { Label, PillButton, Toggle, useIsCramped } from '@/components/ui';
+import type { Screenshot } from '@/domain/screenshot';
 import { BandTools } from './band-tools';
-import type { Afterwards, Saving } from './use-saving';
+import { type Afterwards, type OnSaved, useSaving } from './use-saving';
 import type { Slicing } from './use-slicing';
 
 const MARK_ORIGINAL = 'Mark original for deletion after saving';
@@ -9,11 +10,13 @@ const MARK_ORIGINAL = 'Mark original for deletion after saving';
 interface SlicerControlsProps {
   /** Null while the image opens. The controls keep their room, so the picture doesn't shift. */
   slicing: Slicing | null;
-  saving: Saving;
-  hasOriginal: boolean;
+  /** Null for a picked image. */
+  shot: Screenshot | null;
+  onSaved: OnSaved;
 }
 
-export function SlicerControls({ slicing, saving, hasOriginal }: SlicerControlsProps) {
+export function SlicerControls({ slicing, shot, onSaved }: SlicerControlsProps) {
+  const saving = useSaving(slicing, shot, onSaved);
   const isNarrow = useIsCramped();
   const saves = (afterwards: Afterwards) => ({
     compact: isNarrow,
@@ -25,7 +28,7 @@ export function SlicerControls({ slicing, saving, hasOriginal }: SlicerControlsP
   return (
     <View>
       <View className="min-h-11">{slicing && <BandTools slicing={slicing} />}</View>
-      {hasOriginal && (
+      {shot && (
         <View className="flex-row items-center gap-3">
           <Label
             aria-hidden

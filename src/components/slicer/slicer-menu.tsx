@@ -1,9 +1,10 @@
+import { useApp } from '@/components/app-context';
 import { choicesUnder } from '@/components/candidates/choices';
 import { useApplyChoice } from '@/components/candidates/use-apply-choice';
-import { useNextCandidate } from '@/components/candidates/use-next-candidate';
 import { IconButton, notifyFailure, useOverlays } from '@/components/ui';
 import { wholeOf } from '@/domain/band';
 import { bandRefusal } from '@/domain/band-limits';
+import { nextToReview } from '@/domain/candidates';
 import type { Screenshot } from '@/domain/screenshot';
 import type { BandEditor } from './band-editor';
 
@@ -14,7 +15,7 @@ interface SlicerMenuProps {
   editor: BandEditor | undefined;
   shot: Screenshot | null;
   /** Is given the next screenshot to review, if there is one. */
-  onDecided(nextAssetId: string | null): void;
+  onDecided(next: Screenshot | undefined): void;
 }
 
 function takeWhole(editor: BandEditor): void {
@@ -27,14 +28,14 @@ function takeWhole(editor: BandEditor): void {
 export function SlicerMenu({ editor, shot, onDecided }: SlicerMenuProps) {
   const apply = useApplyChoice();
   const { choose } = useOverlays();
-  const nextCandidate = useNextCandidate();
+  const { lists } = useApp().importer;
   const items = [...(editor ? [WHOLE] : []), ...(shot ? choicesUnder('toReview') : [])];
 
   async function open() {
     const choice = await choose({ title: 'This screenshot', items });
     if (choice === 'whole') return editor && takeWhole(editor);
     if (!choice || !shot) return;
-    const next = nextCandidate(shot.assetId);
+    const next = nextToReview(lists.get('toReview'), shot);
     apply([shot], choice);
     onDecided(next);
   }

@@ -1,19 +1,22 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { useApp } from '@/components/app-context';
-import type { Band } from '@/domain/geometry';
 import type { Screenshot } from '@/domain/screenshot';
-import { bandOf } from '@/domain/task';
+import { bandOf, type Task } from '@/domain/task';
 import { tasksSlicedFrom } from '@/stores/tasks';
 
-/** Where the source has been sliced. A picked image is known only by the tasks of this visit. */
-export function useSavedBands(shot: Screenshot | null, taskIds: readonly string[]): Band[] {
-  const tasks = useStore(
-    useApp().tasks,
-    useShallow(state =>
-      shot ? tasksSlicedFrom(state, shot) : taskIds.flatMap(id => state.byId.get(id) ?? []),
-    ),
+/**
+ * Where the source has been sliced, and the way to add to that. It doesn't follow the tasks, so a
+ * save that leaves the Slicer doesn't first redraw it.
+ */
+export function useSavedBands(shot: Screenshot | null) {
+  const { tasks } = useApp();
+  const areLoaded = useStore(tasks, state => state.loaded);
+  const [ofThisVisit, setOfThisVisit] = useState<readonly Task[]>([]);
+
+  const bands = useMemo(
+    () => (shot && areLoaded ? tasksSlicedFrom(tasks.getState(), shot) : ofThisVisit).map(bandOf),
+    [tasks, shot, areLoaded, ofThisVisit],
   );
-  return useMemo(() => tasks.map(bandOf), [tasks]);
+  return [bands, (task: Task) => setOfThisVisit(before => [...before, task])] as const;
 }

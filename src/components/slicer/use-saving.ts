@@ -11,17 +11,12 @@ const DOUBLE_TAP_MS = 400;
 
 /** What follows a save. */
 export type Afterwards = 'leave' | 'stay';
-export type Saving = ReturnType<typeof useSaving>;
+export type OnSaved = (task: Task, afterwards: Afterwards) => void;
 
-export function useSaving(
-  slicing: Slicing | null,
-  source: Screenshot | null,
-  onSaved: (task: Task, afterwards: Afterwards) => void,
-) {
+export function useSaving(slicing: Slicing | null, source: Screenshot | null, onSaved: OnSaved) {
   const { saveSlice, device } = useApp();
   const [markOriginal, setMarkOriginal] = useState(true);
   const [underWay, setUnderWay] = useState<Afterwards | null>(null);
-  const [taskIds, setTaskIds] = useState<readonly string[]>([]);
   // Two taps can arrive before the buttons have been drawn as busy.
   const isLocked = useRef(false);
 
@@ -43,7 +38,6 @@ export function useSaving(
       device.system.haptic('success');
       onSaved(task, afterwards);
       if (afterwards === 'leave') return;
-      setTaskIds(ids => [...ids, task.id]);
     } catch (error) {
       notifyFailure("Couldn't save the slice.", error);
     }
@@ -52,5 +46,5 @@ export function useSaving(
     setUnderWay(null);
   }
 
-  return { save, underWay, taskIds, markOriginal, setMarkOriginal };
+  return { save, underWay, markOriginal, setMarkOriginal };
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Touchable } from './touchable';
@@ -12,7 +13,7 @@ interface ToggleProps {
 }
 
 /** The platforms' own switches are under 44 high, and their touch area can't be enlarged. */
-export function Toggle({ label, value, onChange, disabled }: ToggleProps) {
+export const Toggle = memo(function Toggle({ label, value, onChange, disabled }: ToggleProps) {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 140 }) }],
   }));
@@ -32,4 +33,4 @@ export function Toggle({ label, value, onChange, disabled }: ToggleProps) {
       </View>
     </Touchable>
   );
-}
+});

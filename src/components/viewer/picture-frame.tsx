@@ -1,7 +1,6 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { EmptyState, LoadingState, PillButton, Spoken } from '@/components/ui';
-import type { Size } from '@/domain/geometry';
 import { layOut, type PictureLayout } from '@/domain/picture-layout';
 import type { OpenFailure } from '@/services/image-opener';
 import type { PictureState } from './use-picture';
@@ -36,6 +35,22 @@ function Failure({ failure, onRetry }: { failure: OpenFailure; onRetry(): void }
   }
 }
 
+/** A view's size, known before its first frame is drawn. A layout event would come a frame later. */
+function useMeasuredView() {
+  const view = useRef<View>(null);
+  const [size, setSize] = useState({ width: 0, height: 0 });
+
+  const measure = useCallback(() => {
+    const { width = 0, height = 0 } = view.current?.getBoundingClientRect() ?? {};
+    // A covered screen can measure nothing, and should come back as it was left.
+    if (width === 0 || height === 0) return;
+    setSize(was => (was.width === width && was.height === height ? was : { width, height }));
+  }, []);
+  useLayoutEffect(measure, [measure]);
+
+  return { view, size, measure };
+}
+
 interface PictureFrameProps {
   state: PictureState;
   /** Clear space above and below the picture. */
@@ -45,24 +60,15 @@ interface PictureFrameProps {
 
 /** Fills its parent with a picture once that can be laid out, or says why there is none. */
 export function PictureFrame({ state, margin = 0, children }: PictureFrameProps) {
-  const [frameWidth, setFrameWidth] = useState(0);
-  const [frameHeight, setFrameHeight] = useState(0);
+  const { view, size: frame, measure } = useMeasuredView();
   const { width = 0, height = 0 } = state.size ?? {};
-
-  function fit(frame: Size) {
-    // A covered screen can measure nothing, and should come back as it was left.
-    if (frame.width === 0 || frame.height === 0) return;
-    setFrameWidth(frame.width);
-    setFrameHeight(frame.height);
-  }
-
-  const layout = useMemo(() => {
-    const frame = { width: frameWidth, height: frameHeight };
-    return width > 0 && frame.width > 0 ? layOut({ width, height }, frame, margin) : null;
-  }, [width, height, frameWidth, frameHeight, margin]);
+  const layout = useMemo(
+    () => (width > 0 && frame.width > 0 ? layOut({ width, height }, frame, margin) : null),
+    [width, height, frame, margin],
+  );
 
   return (
-    <View className="flex-1" onLayout={event => fit(event.nativeEvent.layout)}>
+    <View ref={view} className="flex-1" onLayout={measure}>
       {state.failure ? (
         <Spoken alert text="The image didn't open" className="flex-1">
           <Failure failure={state.failure} onRetry={state.retry} />
