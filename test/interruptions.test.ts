@@ -66,7 +66,7 @@ describe.each(Object.entries(CHANGES))('%s', (name, change) => {
         fault,
         atWrite,
       );
-      const tasks = [...restarted.tasks.getState().byId.values()];
+      const tasks = restarted.tasks.getState().inOrder;
 
       // A keystroke or a drag shows at once, so a kill inside its one write can still undo it.
       const mayBeUndone =

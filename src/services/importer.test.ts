@@ -209,7 +209,7 @@ test('records past 90 days are dropped, unless a mark or a task needs them', asy
 
   await app.start();
   await app.stop();
-  const kept = [...app.screenshots.getState().byId.keys()];
+  const kept = app.screenshots.getState().inOrder.map(shot => shot.assetId);
   expect(kept.sort()).toEqual(idsOf([pending, sliced, younger, recent]));
 });
 
@@ -232,7 +232,7 @@ test('7,000 screenshots are stored in a few batches, and a scan that finds nothi
   const app = createApp(device);
   await app.open();
   const batches = [];
-  app.screenshots.subscribe(({ byId }) => batches.push(byId.size));
+  app.screenshots.subscribe(({ inOrder }) => batches.push(inOrder.length));
   await app.start();
   await settle();
   const grid = app.importer.lists.get('toReview');

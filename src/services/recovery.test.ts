@@ -29,7 +29,7 @@ test('when the store comes back empty, every slice becomes a task again', async 
 test('a slice that cannot be opened is left where it is', async () => {
   const { device } = await launchWithTasks(0);
   device.files.kept.set('abc-123.jpg', new Uint8Array([1, 2, 3]));
-  expect((await launch(device)).tasks.getState().byId.size).toBe(0);
+  expect((await launch(device)).tasks.getState().inOrder.length).toBe(0);
   expect(device.files.kept.has('abc-123.jpg')).toBe(true);
 });
 

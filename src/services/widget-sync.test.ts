@@ -48,5 +48,5 @@ test('a lost thumbnail leaves the title, and a broken widget fails no change', a
 
   publish.mockRejectedValue(new Error('No app group'));
   await app.taskRemoval.remove(tasks[1].id);
-  expect((await launch(device)).tasks.getState().byId.size).toBe(0);
+  expect((await launch(device)).tasks.getState().inOrder.length).toBe(0);
 });

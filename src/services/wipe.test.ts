@@ -41,5 +41,5 @@ test('a cache that will not clear is reported, and the app still opens', async (
   const { app, device } = await launchWithTasks(1);
   jest.spyOn(device.files, 'sweepTemporary').mockRejectedValue(new Error('Busy'));
   await expect(app.wipe()).rejects.toThrow('Busy');
-  expect((await launch(device)).tasks.getState().byId.size).toBe(0);
+  expect((await launch(device)).tasks.getState().inOrder.length).toBe(0);
 });

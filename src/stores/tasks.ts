@@ -32,9 +32,9 @@ export function createTasksStore(disk: Disk) {
 
 const NO_TASKS: readonly Task[] = [];
 
-const tasksBySource = derived(({ byId }: TasksState) => {
+const tasksBySource = derived(({ inOrder }: TasksState) => {
   const bySource = new Map<string | null, Task[]>();
-  for (const task of byId.values()) {
+  for (const task of inOrder) {
     const siblings = bySource.get(task.sourceAssetId);
     if (siblings) siblings.push(task);
     else bySource.set(task.sourceAssetId, [task]);

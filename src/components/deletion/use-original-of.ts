@@ -8,7 +8,7 @@ import type { Original } from '@/services/deletion';
 export function useOriginalOf({ sourceAssetId, sourceFileName }: TaskSource): Original {
   const { deletion, library, screenshots } = useApp();
   const revision = useStore(library, state => state.revision);
-  const record = useStore(screenshots, state => state.byId.get(sourceAssetId ?? ''));
+  const record = useStore(screenshots, () => screenshots.get(sourceAssetId ?? ''));
   const [found, setFound] = useState<TaskSource & Pick<Original, 'state'>>();
 
   useEffect(() => {

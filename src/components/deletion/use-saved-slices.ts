@@ -21,7 +21,7 @@ export function useSavedSlices(): SlicesOf {
       void run();
       return tasks.subscribe((after, before) => {
         setTasksState(after);
-        if (before.loaded && after.byId.size > before.byId.size) void run();
+        if (before.loaded && after.inOrder.length > before.inOrder.length) void run();
       });
     }, [run, tasks]),
   );

@@ -10,7 +10,7 @@ export function WipeRow() {
 
   async function describeLoss(): Promise<string> {
     await tasks.load();
-    const taskCount = tasks.getState().byId.size;
+    const taskCount = tasks.getState().inOrder.length;
     const decided = screenshots
       .getState()
       .inOrder.filter(({ status }) => status !== 'new' && status !== 'deleted');

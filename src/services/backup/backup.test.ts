@@ -164,7 +164,7 @@ test('an import that runs out of space takes back what it added', async () => {
   const app = await launch(createFakeDevice());
   app.device.writes.fails = write => write.startsWith('set ');
   await expect(importInto(app, backup)).rejects.toThrow('ENOSPC');
-  expect([app.tasks.getState().byId.size, app.device.files.kept.size]).toEqual([0, 0]);
+  expect([app.tasks.getState().inOrder.length, app.device.files.kept.size]).toEqual([0, 0]);
 });
 
 // When Android recreates the activity, the next run opens the store without waiting for this one.

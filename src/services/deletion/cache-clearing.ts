@@ -1,19 +1,15 @@
-import { isSameFile } from '@/domain/screenshot';
+import { isSameFile, type Screenshot } from '@/domain/screenshot';
 import { yieldToScreen } from '@/domain/turns';
-import type { ScreenshotsState } from '@/stores/screenshots';
 import type { Core } from '../core';
-
-function hasLostAFile(after: ScreenshotsState, before: ScreenshotsState): boolean {
-  return [...before.byId.values()].some(was => {
-    const is = after.byId.get(was.assetId);
-    if (is === was || was.status === 'deleted') return false;
-    return !is || is.status === 'deleted' || !isSameFile(is, was);
-  });
-}
 
 /** Drops the copies kept for display whenever an original turns out deleted, whoever found that. */
 export function startCacheClearing({ device, screenshots, library, lifetime }: Core): void {
   let holdsCopies = false;
+
+  function hasLostItsFile(was: Screenshot): boolean {
+    const is = screenshots.get(was.assetId);
+    return was.status !== 'deleted' && (!is || is.status === 'deleted' || !isSameFile(is, was));
+  }
 
   async function clear(): Promise<void> {
     if (!holdsCopies) return;
@@ -25,8 +21,8 @@ export function startCacheClearing({ device, screenshots, library, lifetime }: C
   }
 
   lifetime.onEnd(
-    screenshots.subscribe((after, before) => {
-      holdsCopies ||= hasLostAFile(after, before);
+    screenshots.subscribe(({ outdated }) => {
+      holdsCopies ||= outdated.some(hasLostItsFile);
       void clear();
     }),
   );

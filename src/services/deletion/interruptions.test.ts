@@ -14,7 +14,7 @@ async function prepare() {
 
   const process = killable(device);
   const app = await launch(process.device);
-  const taskIds = [...app.tasks.getState().byId.keys()];
+  const taskIds = app.tasks.getState().inOrder.map(task => task.id);
   const slices = new Map(device.files.kept);
   device.writes.log.length = 0;
 
@@ -23,7 +23,7 @@ async function prepare() {
     const left = [...photos.assets.keys()];
     expect(left).toContain('5');
     expect(idsOf(markedIn(running)).sort()).toEqual(left.filter(id => id !== '5'));
-    expect([...running.tasks.getState().byId.keys()]).toEqual(taskIds);
+    expect(running.tasks.getState().inOrder.map(task => task.id)).toEqual(taskIds);
     expect(device.files.kept).toEqual(slices);
   }
 

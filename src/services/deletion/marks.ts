@@ -15,13 +15,10 @@ interface Reach {
 }
 
 /** Every marked screenshot, whatever its age, with the latest mark first. */
-export const markedScreenshots = derived(({ byId }: ScreenshotsState): readonly Screenshot[] =>
-  [...byId.values()]
+export const markedScreenshots = derived(({ inOrder }: ScreenshotsState): readonly Screenshot[] =>
+  inOrder
     .filter(shot => shot.status === 'pendingDeletion')
-    .sort(
-      (one, other) =>
-        (other.markedAt ?? 0) - (one.markedAt ?? 0) || other.createdAt - one.createdAt,
-    ),
+    .sort((one, other) => (other.markedAt ?? 0) - (one.markedAt ?? 0)),
 );
 
 export type Marks = ReturnType<typeof createMarks>;

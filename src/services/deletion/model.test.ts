@@ -25,8 +25,7 @@ async function createWorld(systemConfirms: boolean) {
   const inLibrary = () => [...photos.assets.values()];
   const exists = (name: string) => inLibrary().some(asset => asset.fileName === name);
   const take = (given = {}) => taken.add(photos.add(given).fileName);
-  const known = () =>
-    [...app.screenshots.getState().byId.values()].filter(shot => shot.status !== 'deleted');
+  const known = () => app.screenshots.getState().inOrder.filter(shot => shot.status !== 'deleted');
   const note = (files: readonly FileIdentity[], isMarked: boolean) =>
     files.forEach(({ fileName }) => (isMarked ? marked.add(fileName) : marked.delete(fileName)));
 
@@ -123,7 +122,12 @@ async function createWorld(systemConfirms: boolean) {
     expect(photos.deleteRequests).not.toContainEqual([]);
 
     expect(device.files.kept).toEqual(slices);
-    expect([...app.tasks.getState().byId.keys()].sort()).toEqual([...taskIds].sort());
+    expect(
+      app.tasks
+        .getState()
+        .inOrder.map(task => task.id)
+        .sort(),
+    ).toEqual([...taskIds].sort());
 
     const stillMarked = markedIn(app).map(shot => shot.fileName);
     expect(stillMarked.filter(exists).sort()).toEqual([...marked].filter(exists).sort());

@@ -53,7 +53,7 @@ export function createSliceAudit({ device, tasks, removals, withSlices }: Core) 
     emptyNames.forEach(name => names.delete(name));
 
     const hasFile = new Map<string, boolean>();
-    tasks.getState().byId.forEach(task => hasFile.set(task.id, names.has(task.sliceUri)));
+    tasks.getState().inOrder.forEach(task => hasFile.set(task.id, names.has(task.sliceUri)));
     removals.getState().taskIds.forEach(id => hasFile.set(id, false));
     if (!shallow<HasFile>(hasFile, result.getState().hasFile)) {
       result.setState({ hasFile, failure: null });

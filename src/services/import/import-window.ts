@@ -13,17 +13,20 @@ const MAX_RESTARTS = 5;
 /** Pages through the library and stores what is new or changed. Gives the ids that it listed. */
 export async function importWindow(core: Core, scans: ScanStore, since: number) {
   const { device, screenshots, lifetime } = core;
-  const atStart = screenshots.getState().byId;
+  const deletedBefore = new Set(
+    screenshots.getState().inOrder.filter(shot => shot.status === 'deleted'),
+  );
   const listedIds = new Set<string>();
   const waiting = new Map<string, LibraryAsset>();
 
   /** Compares with the record as it is now, so a decision made during the scan stands. */
   function changeFor(asset: LibraryAsset, now: number): Screenshot[] {
     const known = screenshots.get(asset.assetId);
-    const wasJustDeleted = known?.status === 'deleted' && known !== atStart.get(asset.assetId);
+    const wasJustDeleted = known?.status === 'deleted' && !deletedBefore.has(known);
     // Its page may have been read before that, so this is no sign that it is back.
-    if (wasJustDeleted && isSameFile(known, asset) && known.createdAt === asset.createdAt)
+    if (wasJustDeleted && isSameFile(known, asset) && known.createdAt === asset.createdAt) {
       return [];
+    }
     const record = recordFor(asset, known, now);
     return record !== known && screenshotSchema.safeParse(record).success ? [record] : [];
   }

@@ -14,7 +14,7 @@ test('an edit writes only the value that holds its task, and quick edits share a
   await settle();
 
   expect(device.writes.log).toEqual([`set ${keyHolding(device, tasks[3].id)}`]);
-  expect((await launch(device)).tasks.getState().byId).toEqual(app.tasks.getState().byId);
+  expect((await launch(device)).tasks.getState().inOrder).toEqual(app.tasks.getState().inOrder);
 });
 
 test('a launch that finds nothing new writes nothing', async () => {
@@ -53,7 +53,7 @@ test('a damaged record costs only itself, and its text is kept aside', async () 
   device.storage.values.set(key, damaged);
 
   const app = await launch(device);
-  expect([...app.tasks.getState().byId.values()]).toEqual(tasks);
+  expect(app.tasks.getState().inOrder).toEqual(tasks);
   expect(app.disk.health.getState().foundDamage).toBe(true);
   expect(keptAside(device)).toEqual(['[{"id":"broken","title":7},null]']);
   expect((await launch(device)).disk.health.getState().foundDamage).toBe(false);
@@ -91,7 +91,7 @@ test.each([
 
     const second = await launch(device);
     expect(second.disk.health.getState().foundDamage).toBe(true);
-    expect(second.tasks.getState().byId.size).toBe(5);
+    expect(second.tasks.getState().inOrder.length).toBe(5);
     await act(second, id);
     await second.stop();
     expect(device.storage.values.get(key)).toBe(original);

@@ -8,8 +8,9 @@ import { KEY_PREFIX } from './keys';
 export interface CollectionState<Item> {
   loaded: boolean;
   /** A record keeps its identity until it changes, so untouched rows don't render. */
-  byId: ReadonlyMap<string, Item>;
   inOrder: readonly Item[];
+  /** The records that the latest change replaced or removed. */
+  outdated: readonly Item[];
 }
 
 interface CollectionOptions<Item> {
@@ -32,9 +33,11 @@ export function createStoredCollection<Item>(disk: Disk, options: CollectionOpti
   const { name, shardCount, shardsPerRead, schema, idOf, compare, isPlaceholder } = options;
   const { setState, ...store } = createStore<CollectionState<Item>>(() => ({
     loaded: false,
-    byId: new Map(),
     inOrder: [],
+    outdated: [],
   }));
+  // Outside the state, where copying it would be most of the cost of a change.
+  const byId = new Map<string, Item>();
   const shards = new Map<string, Map<string, Item>>();
   const loadedFrom = new Map<string, string>();
 
@@ -81,15 +84,14 @@ export function createStoredCollection<Item>(disk: Disk, options: CollectionOpti
 
   function show(items: readonly Item[], removedIds: readonly string[] = []): void {
     if (items.length + removedIds.length === 0) return;
-    const before = store.getState();
-    const byId = new Map(before.byId);
+    const ids = [...new Set([...items.map(idOf), ...removedIds])];
+    const affected = () => ids.flatMap(id => byId.get(id) ?? []);
+
+    const outdated = affected();
     items.forEach(item => byId.set(idOf(item), item));
     removedIds.forEach(id => byId.delete(id));
-
-    const ids = [...new Set([...items.map(idOf), ...removedIds])];
-    const leaving = ids.flatMap(id => before.byId.get(id) ?? []);
-    const arriving = ids.flatMap(id => byId.get(id) ?? []);
-    setState({ byId, inOrder: withChanges(before.inOrder, leaving, arriving, compare) });
+    const inOrder = withChanges(store.getState().inOrder, outdated, affected(), compare);
+    setState({ inOrder, outdated });
   }
 
   async function readShards(): Promise<void> {
@@ -99,11 +101,8 @@ export function createStoredCollection<Item>(disk: Disk, options: CollectionOpti
       await disk.load(batch, codec);
     }
     const items = [...shards.values()].flatMap(shard => [...shard.values()]).sort(compare);
-    setState({
-      loaded: true,
-      inOrder: items,
-      byId: new Map(items.map(item => [idOf(item), item])),
-    });
+    items.forEach(item => byId.set(idOf(item), item));
+    setState({ loaded: true, inOrder: items });
   }
 
   let loading: Promise<void> | undefined;
@@ -112,7 +111,7 @@ export function createStoredCollection<Item>(disk: Disk, options: CollectionOpti
     ...store,
     /** Reads the records on the first call; any call resolves once they are in. */
     load: () => (loading ??= readShards()),
-    get: (id: string) => store.getState().byId.get(id),
+    get: (id: string) => byId.get(id),
     /** Shows the records at once, and stores them in the background. */
     put(items: readonly Item[]): void {
       stage(items);
@@ -130,7 +129,7 @@ export function createStoredCollection<Item>(disk: Disk, options: CollectionOpti
       show(items);
     },
     remove(ids: readonly string[]): void {
-      const known = ids.filter(id => store.getState().byId.has(id));
+      const known = ids.filter(id => byId.has(id));
       unstage(known);
       show([], known);
     },
