@@ -17,9 +17,11 @@ export function SelectionCount({ selected, total, onPreview, onToggleAll }: Sele
   const count = `${selected.length} selected`;
   const only = selected.length === 1 && selected[0];
   return (
-    <View className="-mr-1 flex-row items-center">
-      <Spoken text={count} className="flex-1">
-        <Label variant="strong">{count}</Label>
+    <View className="-mr-1 flex-row flex-wrap items-center justify-end">
+      <Spoken text={count} className="grow">
+        <Label variant="strong" maxFontSizeMultiplier={1.3}>
+          {count}
+        </Label>
       </Spoken>
       {only && <TextButton compact title="Preview" onPress={() => onPreview(only)} />}
       <TextButton

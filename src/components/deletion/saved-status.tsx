@@ -7,6 +7,9 @@ import type { Screenshot } from '@/domain/screenshot';
 import { countOf } from '@/domain/text';
 import type { SavedSlices } from '@/services/deletion/slice-audit';
 
+/** It shares its line with a button, and above an original it must leave room for the picture. */
+const LARGEST_TYPE = 1.5;
+
 export interface SavedStatusProps {
   shot: Screenshot;
   /** Null while they are being checked. */
@@ -33,7 +36,7 @@ function MarkedLine({ markedAt }: { markedAt: number }) {
   const time = useIsCramped() ? '' : `, ${dates.time(markedAt)}`;
   const isRecent = Math.abs(dates.daysFromToday(markedAt)) <= 1;
   return (
-    <Label variant="small" tone="secondary">
+    <Label variant="small" tone="secondary" maxFontSizeMultiplier={LARGEST_TYPE}>
       Marked {isRecent ? day.toLowerCase() + time : dates.day(markedAt)}
     </Label>
   );
@@ -47,11 +50,11 @@ export function SavedStatus({ shot, slices }: SavedStatusProps) {
     <View className="flex-1 gap-0.5">
       <View className="flex-row items-center gap-1">
         <Icon name={icon} size={16} tone={tone} />
-        <Label variant="strong" tone={tone} className="shrink">
+        <Label variant="strong" tone={tone} maxFontSizeMultiplier={LARGEST_TYPE} className="shrink">
           {text}
         </Label>
       </View>
-      <Label variant="small" numberOfLines={2}>
+      <Label variant="small" maxFontSizeMultiplier={LARGEST_TYPE} numberOfLines={2}>
         {detailOf({ shot, slices }, dates)}
       </Label>
       {shot.markedAt !== null && <MarkedLine markedAt={shot.markedAt} />}

@@ -28,8 +28,8 @@ export function SummaryGroup({ task }: { task: Summarized }) {
           {task.summary}
         </Label>
       )}
-      <View className="flex-row items-center gap-3 px-4 py-2">
-        <Spoken text={hint} className="flex-1">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3 px-4 py-2">
+        <Spoken text={hint} className="min-w-44 flex-1">
           <Label variant="small" tone={offersRetry ? 'danger' : 'secondary'}>
             {hint}
           </Label>

@@ -50,7 +50,7 @@ export const DueRow = memo(function DueRow({ id, dueAt, status, suggestedDue }: 
 
   return (
     <View className="flex-row items-center">
-      <View className="min-w-[104px] flex-1">
+      <View className="min-w-[132px] flex-1">
         <Row
           icon={isLate ? 'alert-circle' : 'time-outline'}
           title={isLate ? 'Overdue' : 'Due'}

@@ -14,6 +14,8 @@ export interface Overlay<Answer> {
   shape: 'sheet' | 'dialog';
   title: string;
   render(close: (answer?: Answer) => void): ReactNode;
+  /** Buttons that stay in sight however long the body is. */
+  renderFooter?: Overlay<Answer>['render'];
 }
 
 export interface OverlayModalProps<Answer> extends Overlay<Answer> {
@@ -26,6 +28,7 @@ export function OverlayModal<Answer>({
   shape,
   title,
   render,
+  renderFooter,
   onGone,
   onInterruption,
 }: OverlayModalProps<Answer>) {
@@ -85,7 +88,7 @@ export function OverlayModal<Answer>({
             <View className="mt-2 h-1 w-10 self-center rounded-full bg-secondary opacity-40" />
           )}
           <View className={`flex-row items-center pb-2 pl-4 ${isSheet ? 'pr-3' : 'pr-4'}`}>
-            <Label role="heading" variant="heading" className="flex-1">
+            <Label role="heading" variant="heading" maxFontSizeMultiplier={1.5} className="flex-1">
               {title}
             </Label>
             {isSheet && <IconButton icon="close" label="Close" onPress={dismiss} />}
@@ -96,6 +99,7 @@ export function OverlayModal<Answer>({
               {body}
             </View>
           </ScrollView>
+          {renderFooter && <View className="gap-2 px-4 pt-5">{renderFooter(close)}</View>}
         </View>
       </KeyboardAvoidingView>
     </ReactNativeModal>

@@ -1,5 +1,4 @@
 import { type ReactNode, useContext, useMemo } from 'react';
-import { View } from 'react-native';
 import { Icon, type IconName } from '../icon';
 import { Label } from '../label';
 import { PillButton, type PillButtonProps } from '../pill-button';
@@ -50,15 +49,13 @@ function overlaysOver(present: Present) {
     present<Value>({
       shape: 'dialog',
       title,
-      render: close => (
+      render: () => <Label tone="secondary">{message}</Label>,
+      renderFooter: close => (
         <>
-          <Label tone="secondary">{message}</Label>
-          <View className="gap-2 pt-2">
-            {answers.map(({ value, ...button }) => (
-              <PillButton key={button.title} {...button} onPress={() => close(value)} />
-            ))}
-            <PillButton look="neutral" title={cancelTitle} onPress={() => close()} />
-          </View>
+          {answers.map(({ value, ...button }) => (
+            <PillButton key={button.title} {...button} onPress={() => close(value)} />
+          ))}
+          <PillButton look="neutral" title={cancelTitle} onPress={() => close()} />
         </>
       ),
     });
