@@ -52,13 +52,28 @@ test('the latest request goes first, and each piece is read once', async () => {
   expect(new Set(rendered()).size).toBe(rendered().length);
 });
 
-test('a piece that fails to render or decode costs only its own rows', async () => {
+test('a piece that fails to render or decode costs only its own rows, until the next read', async () => {
   const { reader, files, render, snapsNear } = setUp();
   render.mockRejectedValueOnce(new Error('Out of memory'));
   jest.spyOn(files, 'read').mockResolvedValueOnce(new Uint8Array(3));
   await reader.read(start);
   expect([snapsNear(500), snapsNear(1500)]).toEqual([false, true]);
+  await reader.read(start);
+  expect([snapsNear(250), snapsNear(500)]).toEqual([true, true]);
   expect(files.temporary.size).toBe(0);
+});
+
+test('a piece that keeps failing is tried ever less often, but never given up', async () => {
+  const { reader, files, rendered, snapsNear } = setUp();
+  const readOften = async () => {
+    for (let n = 0; n < 20; n++) await reader.read(start);
+  };
+  const read = jest.spyOn(files, 'read').mockRejectedValue(new Error('Out of memory'));
+  await readOften();
+  expect(rendered().filter(top => top === 0)).toHaveLength(5);
+  read.mockRestore();
+  await readOften();
+  expect(snapsNear(500)).toBe(true);
 });
 
 test('stopping settles every read, starts no more work and leaves no files', async () => {

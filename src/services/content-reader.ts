@@ -11,26 +11,32 @@ export const COPY_QUALITY = 0.95;
 
 /** Finds gaps and blocks in an open image. Its answers cover the rows that have been read. */
 export interface ContentReader extends Omit<ContentMap, 'piecesFor' | 'add'> {
-  /** Analyses what answers about these rows need, ahead of earlier requests. Never rejects. */
+  /**
+   * Analyses what answers about these rows need, ahead of earlier requests. Never rejects: the band
+   * works without a piece that failed, and a later read tries it again.
+   */
   read(rows: Band): Promise<void>;
   /** Starts no more work. Reads settle once the piece under way is done. */
   stop(): void;
 }
 
 interface Request {
+  /** Counts up with each read. */
+  turn: number;
   pieces: Piece[];
   done(): void;
 }
 
 export function createContentReader(image: OpenImage, files: Files): ContentReader {
   const { piecesFor, add, ...answers } = createContentMap(image.size);
-  const tried = new Set<Piece>();
+  const tried = new Map<Piece, { times: number; dueAgain: number }>();
+  let turns = 0;
   let requests: Request[] = [];
   let working = false;
   let stopped = false;
 
-  const missingPiece = ({ pieces }: Request) =>
-    stopped ? undefined : pieces.find(piece => !tried.has(piece));
+  const missingPiece = ({ pieces, turn }: Request) =>
+    stopped ? undefined : pieces.find(piece => (tried.get(piece)?.dueAgain ?? 0) <= turn);
 
   async function analyse(piece: Piece) {
     const copy = await image.render({ rows: piece.rows, size: piece.size, quality: COPY_QUALITY });
@@ -39,6 +45,16 @@ export function createContentReader(image: OpenImage, files: Files): ContentRead
     } finally {
       await files.discard(copy.uri);
     }
+  }
+
+  /** A piece waits twice as many reads after each failure, so a lasting fault costs little. */
+  async function attempt(piece: Piece) {
+    const times = tried.get(piece)?.times ?? 0;
+    const dueAgain = await analyse(piece).then(
+      () => Infinity,
+      () => turns + 2 ** times,
+    );
+    tried.set(piece, { times: times + 1, dueAgain });
   }
 
   /** Settles the requests that lack nothing, and gives the next piece of the latest that does. */
@@ -52,9 +68,7 @@ export function createContentReader(image: OpenImage, files: Files): ContentRead
   async function work() {
     working = true;
     for (let piece = nextPiece(); piece; piece = nextPiece()) {
-      // The band works without a piece that failed: it only doesn't snap there.
-      await analyse(piece).catch(() => undefined);
-      tried.add(piece);
+      await attempt(piece);
       if (nextPiece()) await yieldToScreen();
     }
     working = false;
@@ -64,7 +78,7 @@ export function createContentReader(image: OpenImage, files: Files): ContentRead
     ...answers,
     read: rows =>
       new Promise(done => {
-        const request = { pieces: piecesFor(rows), done };
+        const request = { turn: ++turns, pieces: piecesFor(rows), done };
         if (!missingPiece(request)) return done();
         requests.push(request);
         if (!working) void work();
