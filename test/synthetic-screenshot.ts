@@ -6,7 +6,7 @@ import type { OpenImage } from '@/native/images';
 // Jest makes each look-up of a global slow, and these run for every pixel.
 const { abs, floor, hypot, max, min, round, sin, sqrt } = Math;
 
-/** Everything is laid out in points, on a screen this wide. */
+/** Everything is laid out in points, on a screen this wide. A wider picture has room to spare. */
 const POINTS = 390;
 const LINE_PITCH = 21;
 const LINE_HEIGHT = 15;
@@ -25,15 +25,34 @@ export const THEMES = {
 
 export type Theme = keyof typeof THEMES;
 
+/** The tones that codes come in. */
+export const PRINTS = {
+  black: { paper: 255, print: 0 },
+  white: { paper: 12, print: 235 },
+  whiteOnColour: { paper: 90, print: 255 },
+  blackOnColour: { paper: 180, print: 0 },
+};
+
+interface Options extends Partial<Size> {
+  theme?: Theme;
+  seed?: number;
+  /** Pixels to a point. */
+  scale?: number;
+  ground?: Shade;
+  ink?: number;
+}
+
 /** A grey picture drawn in code. Each way of drawing takes points, and gives the rows it covered. */
 export function createScreenshot({
   width = 780,
   height = 1688,
-  theme = 'light' as Theme,
+  theme = 'light',
   seed = 1,
-} = {}) {
-  const { ground, card, ink } = THEMES[theme];
-  const scale = width / POINTS;
+  scale = width / POINTS,
+  ground = THEMES[theme].ground,
+  ink = THEMES[theme].ink,
+}: Options = {}) {
+  const { card } = THEMES[theme];
   const pixels = new Uint8Array(width * height);
   const lines: Band[] = [];
   const px = (points: number) => round(points * scale);
@@ -73,6 +92,12 @@ export function createScreenshot({
   function paragraph(y: number, count: number, x = 16, wide = POINTS - 16 - x) {
     for (let n = 0; n < count; n++) line(x, y + n * LINE_PITCH, wide * (0.7 + random() * 0.3));
     return rowsOf(y, heightOf(count));
+  }
+
+  /** A heading and a body that are too far apart to pass for one paragraph. */
+  function cardText(y: number, tall: number) {
+    paragraph(y + 16, 1, 32, 200);
+    paragraph(y + tall - 52, 2, 32, 320);
   }
 
   /** Averages the rows down to `size`, a byte a cell. */
@@ -118,11 +143,19 @@ export function createScreenshot({
       return rows;
     },
 
-    /** Its heading and its body are too far apart to pass for one paragraph. */
     card(y: number, tall = 140) {
       const rows = fill(16, y, POINTS - 32, tall, card, 14);
-      paragraph(y + 16, 1, 32, 200);
-      paragraph(y + tall - 52, 2, 32, 320);
+      cardText(y, tall);
+      return rows;
+    },
+
+    /** Like a card, but only a line this thick and this far from the ground's tone. */
+    outlinedCard(y: number, tall: number, thickness: number, contrast: number) {
+      const paper = ground(0, 0);
+      const rows = fill(16, y, POINTS - 32, tall, paper + Math.sign(ink - paper) * contrast, 12);
+      const [wide, high] = [POINTS - 32 - 2 * thickness, tall - 2 * thickness];
+      fill(16 + thickness, y + thickness, wide, high, paper, 12 - thickness);
+      cardText(y, tall);
       return rows;
     },
 
@@ -133,26 +166,26 @@ export function createScreenshot({
 
     divider: (y: number) => fill(16, y, POINTS - 32, 0.7, 128),
 
-    barcode(y: number) {
-      fill(30, y - 16, 330, 122, 255);
-      for (let x = 50; x < 336; x += 2) if (random() < 0.5) fill(x, y, 2, 90, 0);
+    barcode(y: number, { paper, print } = PRINTS.black, bar = 2) {
+      fill(30, y - 16, 330, 122, paper);
+      for (let x = 50; x < 336; x += bar) if (random() < 0.5) fill(x, y, bar, 90, print);
       return rowsOf(y, 90);
     },
 
-    qrCode(y: number, side: number, modules: number) {
+    qrCode(y: number, side: number, modules: number, { paper, print } = PRINTS.black) {
       const [x, unit] = [(POINTS - side) / 2, side / modules];
       const square = (column: number, row: number, count: number, tone: number) =>
         fill(x + column * unit, y + row * unit, count * unit, count * unit, tone);
-      fill(x - 16, y - 16, side + 32, side + 32, 255);
+      fill(x - 16, y - 16, side + 32, side + 32, paper);
       for (let n = 0; n < modules ** 2; n++) {
-        if (random() < 0.5) square(n % modules, floor(n / modules), 1, 0);
+        if (random() < 0.5) square(n % modules, floor(n / modules), 1, print);
       }
       for (const [column, row] of [
         [0, 0],
         [modules - 7, 0],
         [0, modules - 7],
       ] as const) {
-        [255, 0, 255, 0].forEach((tone, ring) =>
+        [paper, print, paper, print].forEach((tone, ring) =>
           square(column + ring - 1, row + ring - 1, 9 - 2 * ring, tone),
         );
       }

@@ -31,12 +31,13 @@ interface Wall extends Span {
 interface Plane {
   tones: Uint8Array;
   unit: number;
+  breadth: number;
   window: Span;
 }
 
 /** A box that shows in both brightness and colour is found twice. */
-export function findBoxes({ luma, saturation, unit }: Picture, window: Span): Box[] {
-  return [luma, saturation].flatMap(tones => boxesIn({ tones, unit, window }));
+export function findBoxes({ luma, saturation, unit, breadth }: Picture, window: Span): Box[] {
+  return [luma, saturation].flatMap(tones => boxesIn({ tones, unit, breadth, window }));
 }
 
 /** Walls that start and end level with each other make a box, if borders close it. */
@@ -111,7 +112,7 @@ function isPlain(tones: Uint8Array, rows: Span, column: number): boolean {
 function boxBetween(plane: Plane, rows: Span, sides: readonly Wall[]): Box | null {
   const places = sides.map(side => side.column);
   const columns = { start: Math.min(...places), end: Math.max(...places) };
-  if (lengthOf(columns) < NARROWEST_BOX) return null;
+  if (lengthOf(columns) * plane.breadth < NARROWEST_BOX) return null;
   const contrast = Math.max(...sides.map(side => side.contrast));
   for (const part of [columns, ...tilesIn(columns, places)]) {
     const top = borderNear(plane, rows.start, -1, part);
@@ -175,5 +176,6 @@ function isLevel(
       if ((tone - tones[outside + at]!) * sign < FAINTEST_BORDER / 2) break;
     }
   }
-  return length >= LEVEL_SHARE * (columns.end - columns.start);
+  // Walls are found up to a cell outside the box, which matters in a small, round bubble.
+  return length >= LEVEL_SHARE * (columns.end - columns.start - 2);
 }

@@ -38,12 +38,13 @@ export function findCards(
       row => Math.min(ink.amount[row - 1]!, ink.amount[row]!) >= WORD_OF_INK,
     );
   const splitsCode = (box: Box) => codes.some(code => overlap(code, box) && !encloses(box, code));
+  const isBroad = (box: Box) => lengthOf(box.columns) * picture.breadth >= NARROWEST_CARD;
   const isOn = (box: Box, other: Box) =>
     lengthOf(other) > lengthOf(box) && encloses(widen(other, slack), box);
 
   const outermost = boxes
     .filter(box => lengthOf(box) >= SHORTEST_CARD * picture.unit && lengthOf(box) <= tallest)
-    .filter(box => lengthOf(box.columns) >= NARROWEST_CARD || standsAlone(picture, box))
+    .filter(box => isBroad(box) || standsAlone(picture, box))
     .filter(box => lines.some(line => encloses(widen(box, slack), line)))
     .filter(box => !isList(box) && !isOnListRow(box) && !cutsText(box) && !splitsCode(box))
     .filter((box, _, all) => !all.some(other => isOn(box, other)));

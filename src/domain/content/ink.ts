@@ -1,5 +1,6 @@
 import { COLUMNS } from './grid';
 import type { Picture } from './picture';
+import type { Span } from './span';
 
 /** Above JPEG's ripples, and below a thin grey letter once it is averaged into a cell. */
 const FAINTEST_EDGE = 10;
@@ -7,6 +8,8 @@ const FAINTEST_EDGE = 10;
 const FULL_CONTRAST = 64;
 /** Black against white, even where both fall partly in one cell. */
 const HARD_EDGE = 70;
+/** Bars finer than a cell blur to greys, which differ this much from each cell to the next. */
+const BLURRED_BAR = 16;
 /** Opposite edges this many cells apart are a letter's stroke. Further apart, a shape's sides. */
 const WIDEST_STROKE = 4;
 /** Strokes side by side are a word and not an icon, so each counts more than the last, up to this. */
@@ -27,7 +30,7 @@ export interface Ink {
   /** The contrast of the row's boldest stroke. */
   boldest: Uint8Array;
   hardEdges: Uint8Array;
-  /** The hard edges that are upright. */
+  /** The upright edges that may be a barcode's. */
   bars: Uint8Array;
 }
 
@@ -40,11 +43,23 @@ export function blankInk(rows: number): Ink {
   };
 }
 
+/** Some rows measured afresh, to count fainter edges than usual or only bolder ones. */
+export function inkIn(picture: Picture, { start, end }: Span, faintest: number): Ink {
+  const ink = blankInk(picture.rows);
+  for (let row = start; row < end; row++) measureRow(picture, row, ink, faintest);
+  return ink;
+}
+
 /**
  * Looks only at changes along the row, so themes, gradients and dividers count for nothing.
  * Reads `UPRIGHT_ROWS` rows either side. It runs for every cell, hence the plain loop.
  */
-export function measureRow({ luma }: Picture, row: number, ink: Ink): void {
+export function measureRow(
+  { luma }: Picture,
+  row: number,
+  ink: Ink,
+  faintest = FAINTEST_EDGE,
+): void {
   let amount = 0;
   let boldest = 0;
   let hardEdges = 0;
@@ -52,6 +67,7 @@ export function measureRow({ luma }: Picture, row: number, ink: Ink): void {
   let inWord = 0;
   let lastEdge = 0;
   let lastCell = 0;
+  let lastUpright = 0;
   // The outermost cells hold scroll bars and the screen's rounded corners.
   const end = (row + 1) * COLUMNS - 1;
   let left = luma[row * COLUMNS + 1]!;
@@ -59,10 +75,11 @@ export function measureRow({ luma }: Picture, row: number, ink: Ink): void {
     const edge = luma[cell]! - left;
     left += edge;
     const contrast = edge < 0 ? -edge : edge;
-    if (contrast < FAINTEST_EDGE) continue;
+    if (contrast < faintest) continue;
     if (contrast >= HARD_EDGE) hardEdges++;
     if (isUpright(luma, cell, edge)) {
-      if (contrast >= HARD_EDGE) bars++;
+      if (contrast >= (cell === lastUpright + 1 ? BLURRED_BAR : HARD_EDGE)) bars++;
+      lastUpright = cell;
       continue;
     }
     const opposite = edge < 0 ? lastEdge : -lastEdge;

@@ -1,14 +1,14 @@
 import { COLUMNS } from './grid';
 import type { Picture } from './picture';
 import type { Layout } from './layout';
-import { hullOf, lengthOf, middleOf, runsIn, type Span } from './span';
+import { hullOf, isWithin, lengthOf, middleOf, runsIn, type Span } from './span';
 
-/** A shorter image has been cropped, or was taken sideways, and has no bars to speak of. */
-const SHORTEST_SCREEN = 1.6;
+/** A shorter image has been cropped, and has no bars to speak of. */
+const SHORTEST_SCREEN = { upright: 1.6, wide: 0.95 };
 /** Screens this tall have a notch, and so a deeper status bar. */
 const NOTCHED_SCREEN = 2.05;
 /** The status bar and the app bar under it. */
-const TOP_BARS = { plain: 0.19, notched: 0.23 };
+const TOP_BARS = { upright: 0.19, notched: 0.23, wide: 0.15 };
 const NAVIGATION_BAR = 0.11;
 
 const TALLEST_KEYBOARD = 1;
@@ -20,9 +20,10 @@ const WIDEST_KEY_LABEL = 0.14 * COLUMNS;
 
 /** The rows between the bars at the top and the keyboard or navigation bar at the bottom. */
 export function contentArea(layout: Layout): Span {
-  const { rows, unit } = layout.picture;
-  if (rows < SHORTEST_SCREEN * unit) return { start: 0, end: rows };
-  const bars = rows < NOTCHED_SCREEN * unit ? TOP_BARS.plain : TOP_BARS.notched;
+  const { breadth, rows, unit } = layout.picture;
+  const shape = breadth > 1 ? 'wide' : 'upright';
+  if (rows < SHORTEST_SCREEN[shape] * unit) return { start: 0, end: rows };
+  const bars = TOP_BARS[shape === 'upright' && rows >= NOTCHED_SCREEN * unit ? 'notched' : shape];
   return {
     start: Math.round(bars * unit),
     end: Math.round(keyboardTop(layout) ?? rows - NAVIGATION_BAR * unit),
@@ -36,9 +37,7 @@ function keyboardTop({ picture, lines }: Layout): number | null {
     .filter(line => line.start > rows - TALLEST_KEYBOARD * unit && isKeyRow(picture, line))
     .map(middleOf);
   const rowsUnder = (above: number) =>
-    keyRows.filter(
-      row => row - above >= KEY_PITCH.least * unit && row - above <= KEY_PITCH.most * unit,
-    );
+    keyRows.filter(row => isWithin(KEY_PITCH, (row - above) / unit));
   const first = keyRows.find(row => rowsUnder(row).flatMap(rowsUnder).length > 0);
   return first === undefined ? null : first - ABOVE_KEYS * unit;
 }

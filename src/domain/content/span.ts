@@ -4,6 +4,8 @@ export interface Span {
   end: number;
 }
 
+export const spanAt = (at: number): Span => ({ start: at, end: at + 1 });
+
 export const lengthOf = ({ start, end }: Span) => end - start;
 
 export const middleOf = ({ start, end }: Span) => (start + end) / 2;
@@ -16,6 +18,9 @@ export const encloses = (outer: Span, inner: Span) =>
   outer.start <= inner.start && inner.end <= outer.end;
 
 export const distanceTo = ({ start, end }: Span, at: number) => Math.max(start - at, at - end, 0);
+
+export const isWithin = ({ least, most }: { least: number; most: number }, value: number) =>
+  value >= least && value <= most;
 
 export function widen({ start, end }: Span, by: number): Span {
   return { start: start - Math.round(by), end: end + Math.round(by) };
@@ -31,6 +36,10 @@ export function hullOf(spans: readonly Span[]): Span {
     end: Math.max(...spans.map(span => span.end)),
   };
 }
+
+/** Each row or column of a span. */
+export const placesIn = ({ start, end }: Span) =>
+  Array.from({ length: end - start }, (_, index) => start + index);
 
 /** The unbroken stretches of a span that pass the test. */
 export function runsIn({ start, end }: Span, passes: (at: number) => boolean): Span[] {
@@ -73,12 +82,12 @@ export function bestOf<T>(items: readonly T[], scoreOf: (item: T) => number): T 
   return items[scores.indexOf(Math.max(...scores))];
 }
 
-/** Joins the spans that overlap or are at most `apart`. */
-export function merged(spans: readonly Span[], apart = 0): Span[] {
+/** Joins the spans that overlap or touch. */
+export function merged(spans: readonly Span[]): Span[] {
   const joined: Span[] = [];
   for (const { start, end } of inOrder(spans)) {
     const last = joined.at(-1);
-    if (last && start <= last.end + apart) last.end = Math.max(last.end, end);
+    if (last && start <= last.end) last.end = Math.max(last.end, end);
     else joined.push({ start, end });
   }
   return joined;
