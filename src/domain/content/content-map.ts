@@ -1,3 +1,4 @@
+import type { BandEdge } from '../band';
 import type { Band, Size } from '../geometry';
 import { codeBlock, findBlocks, TALLEST_BLOCK } from './blocks';
 import { gridFor, piecesOf, type Piece } from './grid';
@@ -6,7 +7,7 @@ import { layoutOf } from './layout';
 import { widestGap } from './lines';
 import { likelyRows } from './opening';
 import { blankPicture, paint } from './picture';
-import { snapRow, type Edge } from './snap';
+import { snapRow } from './snap';
 import {
   bestOf,
   clip,
@@ -17,6 +18,7 @@ import {
   overlap,
   runAround,
   runsIn,
+  spanAt,
   widen,
   type Span,
 } from './span';
@@ -31,7 +33,7 @@ export interface ContentMap {
   /** Takes a piece as JPEG holds it, three bytes a cell. Pieces may come in any order. */
   add(piece: Piece, yCbCr: Uint8Array): void;
   /** The nearest gap for an edge let go on text; otherwise `row` itself. */
-  snap(row: number, edge: Edge): number;
+  snap(row: number, edge: BandEdge): number;
   /** The bubble, card, list row, paragraph or code at or near the row, with a margin. */
   blockAt(row: number): Band | null;
   /** The block in `view` that is most likely wanted, clear of the bands already `taken`. */
@@ -65,9 +67,7 @@ export function createContentMap(source: Size): ContentMap {
   /** The measured rows around a source row that bear on it. */
   function windowAt(row: number): Span | null {
     const at = Math.min(Math.floor(row / step), grid.rows - 1);
-    return isMeasured(at)
-      ? runAround(at, withContext({ start: at, end: at + 1 }), isMeasured)
-      : null;
+    return isMeasured(at) ? runAround(at, withContext(spanAt(at)), isMeasured) : null;
   }
 
   return {
@@ -113,7 +113,10 @@ export function createContentMap(source: Size): ContentMap {
       const block = code
         ? codeBlock(layout, code)
         : bestOf(findBlocks(layout, TALLEST_BLOCK * unit), rows => -distanceTo(rows, at));
-      return block && distanceTo(block, at) <= NEAR_MISS * unit ? bandOf(block.outer) : null;
+      if (!block || distanceTo(block, at) > NEAR_MISS * unit) return null;
+      const band = bandOf(block.outer);
+      // The image's last few rows may be too few to make a row of the copy.
+      return block.outer.end === grid.rows ? { ...band, bottom: source.height } : band;
     },
 
     likelyBlock(view, taken) {

@@ -1,18 +1,20 @@
 import type { Ink } from './ink';
-import { bestOf, hullOf, lengthOf, runsIn, type Span } from './span';
+import { bestOf, hullOf, isWithin, lengthOf, runsIn, type Span } from './span';
 
 const FAINTEST_TEXT = 12;
-/** A plain page is blank between its lines. A wallpaper leaves faint strokes on this share. */
-const PATTERNED_SHARE = 0.4;
+const WALLPAPER_CLUTTER = 0.4;
 /** Text is drawn to stand out, so bolder strokes than this are content whatever lies behind. */
 const BOLDEST_WALLPAPER = 32;
-const SHORTEST_LINE = 0.008;
+export const SHORTEST_LINE = 0.008;
 
 /** Lines this close always belong together, and lines this far apart never do. */
 const TIGHT_GAP = 0.031;
 const WIDE_GAP = 0.058;
 /** In between, a gap parts two blocks if it is this much wider than the one next to it. */
 const PARTING_RATIO = 1.5;
+/** An avatar joins its row's lines into one this tall. Two such rows are parted by a small gap. */
+const ROW_HEIGHT = { least: 0.11, most: 0.25 };
+const ROW_GAP = 0.015;
 
 /** Any thinner, and a gap may be the one between an accent and its letter. */
 const THINNEST_GAP_ROWS = 2;
@@ -21,15 +23,16 @@ const MOST_EDGES_IN_GAP = 2;
 
 /** Unbroken rows of content: lines of text, but also icons and photos. */
 export function findLines(ink: Ink, unit: number, window: Span): Span[] {
-  const faintest = hasWallpaper(ink, window) ? BOLDEST_WALLPAPER : FAINTEST_TEXT;
+  const faintest = clutterIn(ink, window) > WALLPAPER_CLUTTER ? BOLDEST_WALLPAPER : FAINTEST_TEXT;
   return runsIn(window, row => ink.boldest[row]! >= faintest).filter(
     line => lengthOf(line) >= SHORTEST_LINE * unit,
   );
 }
 
-function hasWallpaper(ink: Ink, { start, end }: Span): boolean {
+/** The share of the rows between lines that hold faint strokes: none on a plain page. */
+export function clutterIn(ink: Ink, { start, end }: Span): number {
   const between = ink.boldest.subarray(start, end).filter(stroke => stroke < BOLDEST_WALLPAPER);
-  return between.filter(stroke => stroke > 0).length > between.length * PATTERNED_SHARE;
+  return between.filter(stroke => stroke > 0).length / Math.max(1, between.length);
 }
 
 /** The widest run of rows that surely holds no text and, among ample ones, the lowest. */
@@ -44,13 +47,14 @@ export function widestGap(ink: Ink, unit: number, within: readonly Span[]): Span
 
 /** Groups lines by their spacing, as a reader does, into paragraphs of at most `tallest` rows. */
 export function paragraphsOf(lines: readonly Span[], unit: number, tallest: number): Span[] {
+  const isWholeRow = (line?: Span) => !!line && isWithin(ROW_HEIGHT, lengthOf(line) / unit);
   const groups: Span[][] = [];
   lines.forEach((line, index) => {
     const gap = gapAbove(lines, index);
     const beside = Math.min(gapAbove(lines, index - 1), gapAbove(lines, index + 1));
-    if (gap > WIDE_GAP * unit || (gap > TIGHT_GAP * unit && gap > beside * PARTING_RATIO + 1)) {
-      groups.push([]);
-    }
+    const standsOut = gap > TIGHT_GAP * unit && gap > beside * PARTING_RATIO + 1;
+    const partsRows = gap > ROW_GAP * unit && isWholeRow(line) && isWholeRow(lines[index - 1]);
+    if (gap > WIDE_GAP * unit || standsOut || partsRows) groups.push([]);
     groups.at(-1)?.push(line);
   });
   return groups.flatMap(group => splitToFit(group, tallest));

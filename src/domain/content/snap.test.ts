@@ -25,6 +25,20 @@ describe.each(Object.keys(THEMES))('on a %s ground', theme => {
   });
 });
 
+test('pale text on a gradient is text all the same', () => {
+  const shot = createScreenshot({ ground: x => 180 + x / 12, ink: 150 });
+  for (let y = 100; y < 700; y += 60) shot.paragraph(y, 1, 16, 200);
+  expect(stillCutting(shot)).toEqual([]);
+});
+
+test('the streets of a map hide no gap between its labels', () => {
+  const { abs, sin } = Math;
+  const isStreet = (x, y) => abs(sin(x / 5 + 3 * sin(y / 9))) < 0.3 + 0.3 * sin(y / 5);
+  const shot = createScreenshot({ ground: (x, y) => (isStreet(x, y) ? 250 : 234), ink: 110 });
+  for (let y = 100; y < 700; y += 53) shot.paragraph(y, 1, y / 3, 60);
+  expect(stillCutting(shot)).toEqual([]);
+});
+
 test.each([640, 1080, 1440])('a paragraph %i px wide has gaps between its lines', width => {
   const shot = createScreenshot({ width, height: width });
   shot.paragraph(40, 12);
@@ -58,6 +72,12 @@ test.each(['light', 'dark', 'gradient'])('an edge in clear space stays put (%s)'
     [280, 540],
   ].flatMap(([from, to]) => rowsOf({ top: shot.px(from), bottom: shot.px(to) }));
   expect(clear.map(row => map.snap(row, 'top'))).toEqual(clear);
+});
+
+test("a wallpaper's pattern seldom moves an edge", () => {
+  const shot = createScreenshot({ theme: 'wallpaper' });
+  const [map, rows] = [analyse(shot), rowsOf(shot.all, 7)];
+  expect(rows.filter(row => map.snap(row, 'top') !== row).length).toBeLessThan(rows.length / 4);
 });
 
 test('an edge on a caption never slides into the barcode, and one just inside comes out', () => {
