@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import { analyse, createChat, createScreenshot, THEMES } from '../../../test/synthetic-screenshot';
+import {
+  analyse,
+  createChat,
+  createScreenshot,
+  PRINTS,
+  THEMES,
+} from '../../../test/synthetic-screenshot';
 
 /** Wherever it is tapped, each block comes whole, with no more than a margin. */
 function expectBlocks(shot, blocks, [least, most] = [0, 14]) {
@@ -37,9 +43,74 @@ describe.each(Object.keys(THEMES))('on a %s ground, a tap takes', theme => {
   });
 });
 
+describe.each(['light', 'dark'])('on a %s ground, a hairline', theme => {
+  test.each([
+    [1, 16],
+    [0.5, 40],
+  ])('%d points thick and %d tones strong makes a card', (thickness, contrast) => {
+    const shot = createScreenshot({ theme });
+    const cards = [100, 258, 424].map(y => shot.outlinedCard(y, 150, thickness, contrast));
+    shot.divider(470);
+    expectBlocks(shot, cards, [0, 16]);
+  });
+
+  test('above and below, with no sides, makes none', () => {
+    const shot = createScreenshot({ theme });
+    [100, 400].forEach(shot.divider);
+    expectBlocks(shot, [shot.paragraph(130, 3), shot.paragraph(280, 3)]);
+  });
+});
+
 test('a list row comes with its avatar', () => {
   const shot = createScreenshot();
   expectBlocks(shot, [100, 168, 236].map(shot.listRow));
+});
+
+test('list rows stay apart where their photos nearly touch', () => {
+  const shot = createScreenshot();
+  const rows = [100, 157, 214].map(y => {
+    for (let down = 0; down < 48; down += 4) shot.fill(30 + (down % 12), y + down, 5, 4, 0);
+    shot.paragraph(y + 6, 2, 78);
+    return { top: shot.px(y), bottom: shot.px(y + 48) };
+  });
+  expectBlocks(shot, rows);
+});
+
+describe.each([
+  ['a tablet', { width: 2048, height: 800, scale: 2 }],
+  ['a phone on its side', { width: 1792, height: 828, scale: 2 }],
+])('on %s, a tap takes', (_, screen) => {
+  test('one paragraph, or one short bubble', () => {
+    const shot = createScreenshot(screen);
+    const paragraphs = [shot.paragraph(20, 3), shot.paragraph(93, 3)];
+    expectBlocks(shot, [...paragraphs, shot.bubble(200, 1, 'left', 64)]);
+  });
+
+  test('a whole QR code', () => {
+    const shot = createScreenshot(screen);
+    expectBlocks(shot, [shot.qrCode(80, 200, 29)], [16, 44]);
+  });
+});
+
+describe.each(Object.entries(PRINTS))('printed %s straight on the page', (_, print) => {
+  const createPage = () => createScreenshot({ height: 800, ground: () => print.paper });
+
+  test.each([1, 2])('a barcode with %d point bars keeps its quiet zone', bar => {
+    const shot = createPage();
+    expectBlocks(shot, [shot.barcode(100, print, bar)], [16, 44]);
+  });
+
+  test('a QR code keeps its quiet zone, and an edge just inside it comes out', () => {
+    const shot = createPage();
+    const code = shot.qrCode(100, 120, 25, print);
+    expectBlocks(shot, [code], [16, 44]);
+    expect(analyse(shot).snap(code.top + 32, 'bottom')).toBeLessThanOrEqual(code.top);
+  });
+});
+
+test('a block at the very end of the image loses no row', () => {
+  const shot = createScreenshot({ height: 311 });
+  expectBlocks(shot, [shot.paragraph(119.5, 2)]);
 });
 
 test('what lies between two dividers is one row, also on a card', () => {

@@ -1,7 +1,7 @@
 import { findCards } from './cards';
 import { listRowsOf } from './dividers';
 import type { Layout } from './layout';
-import { paragraphsOf } from './lines';
+import { paragraphsOf, SHORTEST_LINE } from './lines';
 import {
   clip,
   encloses,
@@ -63,7 +63,8 @@ function blocksOfSection(layout: Layout, section: Span, tallest: number): Span[]
   const { unit } = layout.picture;
   const lines = layout.lines
     .filter(line => lengthOf(clip(line, section)) > Math.min(lengthOf(line) / 2, OFFCUT * unit))
-    .map(line => clip(line, section));
+    .map(line => clip(line, section))
+    .filter(line => lengthOf(line) >= SHORTEST_LINE * unit);
   if (lines.length === 0) return [];
 
   const isListRow =

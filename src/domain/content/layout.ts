@@ -4,6 +4,7 @@ import { findCodes } from './codes';
 import type { Picture } from './picture';
 import type { Ink } from './ink';
 import { findLines } from './lines';
+import { findOutlines } from './outlines';
 import { merged, type Span } from './span';
 
 /** The things that blocks are made of, within a window of rows. */
@@ -20,13 +21,8 @@ export interface Layout {
 
 export function layoutOf(picture: Picture, ink: Ink, window: Span): Layout {
   const codes = findCodes(picture, ink, window);
-  return {
-    picture,
-    ink,
-    window,
-    codes,
-    lines: merged([...findLines(ink, picture.unit, window), ...codes]),
-    boxes: findBoxes(picture, window),
-    dividers: findDividers(picture, window),
-  };
+  const lines = merged([...findLines(ink, picture.unit, window), ...codes]);
+  const dividers = findDividers(picture, window);
+  const boxes = [...findBoxes(picture, window), ...findOutlines(picture, dividers, lines)];
+  return { picture, ink, window, codes, lines, boxes, dividers };
 }
