@@ -32,6 +32,22 @@ test('a chat opens on its newest message, above the keyboard, then on the one be
   expectOpensOn(shot, earlier, [newest]);
 });
 
+test("a chat opens on the other person's message rather than the reply", () => {
+  const shot = createScreenshot();
+  const received = shot.bubble(560, 2, 'left');
+  shot.bubble(630, 2, 'right');
+  expectOpensOn(shot, received);
+});
+
+test.each([
+  ['a tablet', { width: 1640, height: 1400, scale: 2 }],
+  ['a phone on its side', { width: 1792, height: 828, scale: 2 }],
+])('%s opens just under its shallow bars', (_, screen) => {
+  const shot = createScreenshot(screen);
+  shot.paragraph(6, 2);
+  expectOpensOn(shot, shot.paragraph(76, 1, 16, 120));
+});
+
 test('bars and a keyboard alone suggest nothing', () => {
   const shot = createScreenshot();
   shot.topBars();

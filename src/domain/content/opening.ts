@@ -15,8 +15,8 @@ const CARD_BONUS = 1.3;
 const BUTTON_WEIGHT = 0.5;
 /** One line alone is mostly a heading, a tab or a search field. */
 const LONE_LINE = { tallest: 0.06, weight: 0.6 };
-/** In a chat, even the shortest message beats a time stamp. */
-const BUBBLE_BONUS = 0.6;
+/** In a chat, even the shortest message beats a time stamp. Tasks mostly come from others. */
+const BUBBLE_BONUS = { received: 0.8, sent: 0.5 };
 /** A ticket's code is why the screenshot was taken. */
 const CODE_BONUS = 4;
 /** People bring what they want near the top before they take a screenshot. */
@@ -24,7 +24,7 @@ const FOCUS = 0.2;
 /** In a chat it is the newest message, at the bottom. */
 const CHAT_FOCUS = 0.9;
 /** A bubble's middle is at least this far from the screen's. */
-const OFF_CENTRE = 0.05 * COLUMNS;
+const OFF_CENTRE = 0.03 * COLUMNS;
 /** It keeps to one side, with at most an avatar in between. */
 const BUBBLE_INSET = 0.2 * COLUMNS;
 
@@ -46,7 +46,7 @@ export function likelyRows(layout: Layout, view: Span, taken: readonly Span[]): 
     const place = (middleOf(block) - area.start) / lengthOf(area);
     const interest = photos.includes(block)
       ? LARGE_PHOTO.interest
-      : interestOf(layout, block) + (isChat && isBubble(block) ? BUBBLE_BONUS : 0);
+      : interestOf(layout, block) + (isChat ? bubbleBonus(block) : 0);
     return interest * (1 - Math.abs(place - (isChat ? CHAT_FOCUS : FOCUS)));
   });
   const room = best && free.find(part => encloses(part, best));
@@ -68,6 +68,11 @@ function isBubble({ columns }: Block): boolean {
     Math.abs(middleOf(columns) - COLUMNS / 2) >= OFF_CENTRE &&
     Math.min(columns.start, COLUMNS - columns.end) <= BUBBLE_INSET
   );
+}
+
+function bubbleBonus(block: Block): number {
+  if (!block.columns || !isBubble(block)) return 0;
+  return middleOf(block.columns) < COLUMNS / 2 ? BUBBLE_BONUS.received : BUBBLE_BONUS.sent;
 }
 
 function shapeWeight(block: Block): number {
