@@ -65,3 +65,17 @@ export async function touchDrag(target: Locator, path: Drag) {
   });
   await session.detach();
 }
+
+/** A double click whose second half lands once the first has brought `next` onto the screen. */
+export async function doubleClickInto(target: Locator, next: () => Promise<unknown>) {
+  const session = await target.page().context().newCDPSession(target.page());
+  const [point, startedAt] = [await middleOf(target), Date.now() / 1000];
+  async function click(clickCount: number, timestamp: number) {
+    const event = { ...point, button: 'left', clickCount, timestamp } as const;
+    await session.send('Input.dispatchMouseEvent', { ...event, type: 'mousePressed', buttons: 1 });
+    await session.send('Input.dispatchMouseEvent', { ...event, type: 'mouseReleased' });
+  }
+  await click(1, startedAt);
+  await next();
+  await click(2, startedAt + 0.2);
+}

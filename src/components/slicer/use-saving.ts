@@ -1,13 +1,10 @@
 import { useRef, useState } from 'react';
 import { useApp } from '@/components/app-context';
-import { clearNotice, notifyFailure } from '@/components/ui';
+import { clearNotice, DOUBLE_TAP_MS, notifyFailure } from '@/components/ui';
 import { bandRefusal } from '@/domain/band-limits';
 import type { Screenshot } from '@/domain/screenshot';
 import type { Task } from '@/domain/task';
 import type { Slicing } from './use-slicing';
-
-/** A save can be over before the second half of a double tap lands. */
-const DOUBLE_TAP_MS = 400;
 
 /** What follows a save. */
 export type Afterwards = 'leave' | 'stay';
@@ -30,6 +27,7 @@ export function useSaving(slicing: Slicing | null, source: Screenshot | null, on
     clearNotice();
     isLocked.current = true;
     setUnderWay(afterwards);
+    // A save can be over before the second half of a double tap lands.
     const doubleTapOver = new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_MS));
     try {
       const task = await picture.withSource(image =>

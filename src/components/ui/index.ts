@@ -27,3 +27,4 @@ export { SelectButton } from './select-button';
 export { Spoken } from './spoken';
 export { useBackToEnd } from './use-back-to-end';
 export { useIsCramped } from './use-is-cramped';
+export { DOUBLE_TAP_MS } from './use-first-taps';

@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { notify, PillButton, Spoken, ToastHost } from '.';
 
@@ -24,4 +24,25 @@ test("Undo keeps a touch that the toast's swipe asks for", () => {
   render(<ToastHost />);
   act(() => notify('Dismissed', { title: 'Undo', onPress() {} }));
   expect(screen.getByRole('button').props.onResponderTerminationRequest()).toBe(false);
+});
+
+let tappedRow = 0;
+
+test.each([
+  ['Clear', { timestamp: 1250, pageX: 105 }, ['Set']],
+  ['Clear', { timestamp: 1450 }, ['Set', 'Clear']],
+  ['Clear', { timestamp: 1250, pageX: 150 }, ['Set', 'Clear']],
+  ['Clear', { timestamp: 1250, pageX: undefined }, ['Set', 'Clear']],
+  ['Set', { timestamp: 1250 }, ['Set', 'Set']],
+])('after a tap on Set, one on %s with %j presses %j', (title, second, pressed) => {
+  const presses = [];
+  const named = name => <PillButton title={name} onPress={() => presses.push(name)} />;
+  // Each case taps somewhere else, or it would continue the last one's double tap.
+  const first = { timestamp: 1000, pageX: 100, pageY: (tappedRow += 100) };
+
+  render(named('Set'));
+  fireEvent.press(screen.getByRole('button'), { nativeEvent: first });
+  screen.rerender(named(title));
+  fireEvent.press(screen.getByRole('button'), { nativeEvent: { ...first, ...second } });
+  expect(presses).toEqual(pressed);
 });

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER } from '@/styles/theme';
 import { IconButton } from '../icon-button';
 import { Label } from '../label';
+import { useFirstTaps } from '../use-first-taps';
 
 const TRANSITION_MS = 180;
 
@@ -43,6 +44,7 @@ export function OverlayModal<Answer>({
   useEffect(() => onInterruption(() => close()), [onInterruption, close]);
 
   const dismiss = () => close();
+  const dismissByBackdrop = useFirstTaps(dismiss);
   const report = () => onGone(closing?.answer);
 
   return (
@@ -58,7 +60,7 @@ export function OverlayModal<Answer>({
           accessible={false}
           tabIndex={-1}
           className="flex-1 bg-black"
-          onPress={dismiss}
+          onPress={dismissByBackdrop}
         />
       }
       onBackButtonPress={dismiss}
