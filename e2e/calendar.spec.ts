@@ -81,6 +81,13 @@ test('a due day makes an all-day event, in the calendar chosen in Settings', asy
   expect(await phone.calendarEvents()).toMatchObject([
     { allDay: true, start: '2027-05-11T12:00:00.000Z', calendarId: 'work' },
   ]);
+
+  await test.step('one deleted in the calendar is offered again', async () => {
+    await phone.leaveApp();
+    await phone.removeCalendarEvent((await phone.calendarEvents())[0].id);
+    await phone.returnToApp();
+    await expect(button(page, 'Add to Calendar')).toContainText('no longer there');
+  });
 });
 
 test('denied access leads to Settings, and having no calendar is explained', async ({

@@ -28,15 +28,16 @@ test('three taps turn a tile into a dated task', async ({ page }) => {
 });
 
 test('"tomorrow" counts from the screenshot, and is only offered', async ({ page }) => {
-  const capturedAt = new Date(2027, 3, 20, 18).getTime();
+  const capturedAt = new Date(2027, 4, 3, 18).getTime();
   await installWithTasks(page, [{ ocrText: 'Dentist tomorrow at 2:30 PM', capturedAt }]);
   await openTask(page, 'Dentist');
-  await expect(button(page, 'Set Wed, Apr 21, 2:30 PM')).toBeVisible();
+  await expect(button(page, 'Set Tue, May 4, 2:30 PM')).toBeVisible();
   await expect(button(page, 'Clear due date')).toHaveCount(0);
 
   await button(page, 'Add to Calendar').click();
   await answerSystem(page, 'allow');
-  await expect(page.getByLabel('Date', { exact: true })).toHaveValue('2027-04-21');
+  await expect(page.getByLabel('Date', { exact: true })).toHaveValue('2027-05-04');
+  await expect(page.getByLabel('Time', { exact: true })).toHaveValue('14:30');
 });
 
 test('each kind of detail has its action', async ({ page, phone }) => {

@@ -68,6 +68,10 @@ export async function loadCalendar(conditions: Conditions, lifecycle: PhoneLifec
       await state.save({ events: [...events, event] });
       return event.id;
     },
+    async hasEvent(eventId) {
+      requireAccess();
+      return state.getState().events.some(event => event.id === eventId);
+    },
     async removeEvent(eventId) {
       requireAccess();
       conditions.throwIfFaulty('calendar');

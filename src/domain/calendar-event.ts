@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { hasTimeOfDay, type LocalTime, toDate, toLocalTime } from './local-time';
+import { hasPassed, hasTimeOfDay, type LocalTime, toDate, toLocalTime } from './local-time';
 import type { Task } from './task';
 import { cutText } from './text';
 
@@ -21,11 +21,13 @@ export interface EventDraft {
   durationMinutes: number;
 }
 
+/** An overdue task starts from the next hour, as an event in the past would remind no one. */
 export function draftEvent(task: Task, suggestedDue: LocalTime | null, now: number): EventDraft {
-  const nextHour = toLocalTime(dayjs(now).add(1, 'hour').startOf('hour').toDate(), true);
+  const due = task.dueAt ?? suggestedDue;
+  const nextHour = dayjs(now).add(1, 'hour').startOf('hour').toDate();
   return {
     title: task.title,
-    start: task.dueAt ?? suggestedDue ?? nextHour,
+    start: due && !hasPassed(due, toLocalTime(now, true)) ? due : toLocalTime(nextHour, true),
     durationMinutes: DEFAULT_DURATION_MINUTES,
   };
 }

@@ -13,6 +13,11 @@ export function hasTimeOfDay(time: LocalTime): boolean {
   return time.includes('T');
 }
 
+/** A day without a time lasts until its end. Local times sort as text. */
+export function hasPassed(time: LocalTime, now: LocalTime): boolean {
+  return time < now.slice(0, time.length);
+}
+
 export function toLocalTime(date: Date | number, withTimeOfDay: boolean): LocalTime {
   return dayjs(date).format(withTimeOfDay ? 'YYYY-MM-DDTHH:mm' : 'YYYY-MM-DD');
 }

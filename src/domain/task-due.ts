@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import type { DateFormats } from './date-formats';
-import { hasTimeOfDay, type LocalTime, toDate, toLocalTime } from './local-time';
+import { hasPassed, hasTimeOfDay, type LocalTime, toDate, toLocalTime } from './local-time';
 import type { Task } from './task';
 
 /** Up to here a weekday's name can mean only one day. */
@@ -8,9 +8,8 @@ const DAYS_THAT_ARE_SOON = 6;
 
 export type Urgency = 'overdue' | 'soon' | 'calm';
 
-/** A day without a time lasts until its end. Local times sort as text. */
 export function isOverdue({ dueAt, status }: Pick<Task, 'dueAt' | 'status'>, now: LocalTime) {
-  return status === 'open' && dueAt !== null && dueAt < now.slice(0, dueAt.length);
+  return status === 'open' && dueAt !== null && hasPassed(dueAt, now);
 }
 
 /** Today alone will do unless the task is due today, so most rows needn't follow the minutes. */

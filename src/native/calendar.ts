@@ -31,6 +31,7 @@ export interface Calendar {
   writableCalendars(): Promise<WritableCalendar[]>;
   /** Gives the event's id. */
   createEvent(event: NewEvent): Promise<string>;
+  hasEvent(eventId: string): Promise<boolean>;
   /** An event that is already gone is no error. */
   removeEvent(eventId: string): Promise<void>;
 }

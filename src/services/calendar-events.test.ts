@@ -57,10 +57,29 @@ test('a task forgets its event only once that is removed', async () => {
   expect(device.calendar.events.size).toBe(0);
 });
 
-test('the sheet starts from the due date, else the suggested one, else the next hour', () => {
+test('an event that is known to be gone can be added again, and no other', async () => {
+  const { app, device, tasks } = await launchWithTasks(1);
+  const add = () => app.calendarEvents.add(tasks[0], draft, 'home');
+  await add();
+  device.calendar.events.clear();
+  expect(await app.calendarEvents.isGone('event-1')).toBe(false);
+
+  device.calendar.level = 'granted';
+  jest.spyOn(device.calendar, 'hasEvent').mockRejectedValueOnce(new Error('Busy'));
+  await add();
+  expect(device.calendar.events.size).toBe(0);
+
+  await Promise.all([add(), add()]);
+  expect([...device.calendar.events.keys()]).toEqual(['event-2']);
+  expect(app.tasks.get(tasks[0].id).calendarEventId).toBe('event-2');
+});
+
+test('the sheet starts from the due or suggested date if that is ahead, else the next hour', () => {
   const now = new Date(2027, 4, 4, 23, 41).getTime();
   expect(draftEvent({ dueAt: '2027-05-12' }, '2027-06-01', now).start).toBe('2027-05-12');
   expect(draftEvent({ dueAt: null }, '2027-06-01', now).start).toBe('2027-06-01');
+  expect(draftEvent({ dueAt: '2027-05-04' }, null, now).start).toBe('2027-05-04');
+  expect(draftEvent({ dueAt: '2027-05-03' }, null, now).start).toBe('2027-05-05T00:00');
   expect(draftEvent({ dueAt: null }, null, now)).toMatchObject({
     start: '2027-05-05T00:00',
     durationMinutes: 30,

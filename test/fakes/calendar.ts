@@ -18,6 +18,7 @@ export function createFakeCalendar() {
       calendar.events.set(`event-${++lastId}`, event);
       return `event-${lastId}`;
     },
+    hasEvent: async (id: string) => calendar.events.has(id),
     removeEvent: async (id: string) => void calendar.events.delete(id),
   };
   return calendar satisfies Calendar;

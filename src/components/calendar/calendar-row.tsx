@@ -6,6 +6,7 @@ import type { LocalTime } from '@/domain/local-time';
 import type { Task } from '@/domain/task';
 import { EventForm } from './event-form';
 import { useCalendarList } from './use-calendar-list';
+import { useHasEvent } from './use-has-event';
 
 interface CalendarRowProps {
   task: Pick<Task, 'id' | 'calendarEventId' | 'calendarEventStart'>;
@@ -16,6 +17,7 @@ export function CalendarRow({ task, suggestedDue }: CalendarRowProps) {
   const { calendarEvents, settings, tasks, dates, device } = useApp();
   const { sheet } = useOverlays();
   const listCalendars = useCalendarList();
+  const hasEvent = useHasEvent(task.calendarEventId);
   // Outlives the sheet, so that a stray swipe doesn't lose what was typed.
   const typedTitle = useRef('');
 
@@ -41,9 +43,16 @@ export function CalendarRow({ task, suggestedDue }: CalendarRowProps) {
     );
   }
 
-  if (!task.calendarEventId) {
+  if (!hasEvent) {
+    const detail = task.calendarEventId ? 'Its earlier event is no longer there' : undefined;
     return (
-      <Row icon="calendar-outline" title="Add to Calendar" onPress={add}>
+      <Row
+        icon="calendar-outline"
+        title="Add to Calendar"
+        detail={detail}
+        aria-label="Add to Calendar"
+        accessibilityHint={detail}
+        onPress={add}>
         <Disclosure />
       </Row>
     );

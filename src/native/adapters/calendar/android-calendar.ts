@@ -1,5 +1,5 @@
-import { createEventAsync, deleteEventAsync, getEventAsync } from 'expo-calendar/legacy';
-import { failureSays } from '../failure';
+import { createEventAsync, deleteEventAsync } from 'expo-calendar/legacy';
+import { findEvent } from './find-event';
 import type { PlatformCalendar } from './platform-calendar';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -10,13 +10,13 @@ const DAY_MS = 24 * 60 * 60 * 1000;
  */
 const EVENT_ID = /^(\d+)\/(-?\d+)\/([\s\S]*)$/;
 
-async function findEvent(row: string) {
-  try {
-    return await getEventAsync(row);
-  } catch (failure) {
-    if (failureSays(failure, /could not be found/)) return null;
-    throw failure;
-  }
+async function rowOf(eventId: string): Promise<string | null> {
+  const [, row, start, title] = EVENT_ID.exec(eventId) ?? [];
+  const event = row && (await findEvent(row));
+  if (!event) return null;
+  // Either will do, since the user may have renamed or moved the event.
+  const isOurs = event.title === title || new Date(event.startDate).getTime() === Number(start);
+  return isOurs ? row : null;
 }
 
 export const androidCalendar: PlatformCalendar = {
@@ -35,13 +35,10 @@ export const androidCalendar: PlatformCalendar = {
     return `${row}/${details.startDate.getTime()}/${details.title}`;
   },
 
+  hasEvent: async eventId => (await rowOf(eventId)) !== null,
+
   async removeEvent(eventId) {
-    const [, row, start, title] = EVENT_ID.exec(eventId) ?? [];
-    const event = row && (await findEvent(row));
-    if (!event) return;
-    // Either will do, since the user may have renamed or moved the event.
-    if (event.title === title || new Date(event.startDate).getTime() === Number(start)) {
-      await deleteEventAsync(row);
-    }
+    const row = await rowOf(eventId);
+    if (row) await deleteEventAsync(row);
   },
 };

@@ -110,9 +110,11 @@ describe('removing an event', () => {
     async edit => {
       const id = await calendar.createEvent(EVENT);
       Object.assign(events()[0], edit);
+      expect(await calendar.hasEvent(id)).toBe(true);
       await calendar.removeEvent(id);
       await calendar.removeEvent(id);
 
+      expect(await calendar.hasEvent(id)).toBe(false);
       expect(events()).toEqual([]);
     },
   );
@@ -133,6 +135,7 @@ describe('removing an event', () => {
       await calendar.removeEvent(id);
       await calendar.removeEvent('EK-1');
 
+      expect(await calendar.hasEvent(id)).toBe(false);
       expect(events()).toMatchObject([{ title: 'Dentist' }]);
     });
   });

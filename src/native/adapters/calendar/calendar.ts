@@ -53,5 +53,6 @@ export const calendar: Calendar = {
       ],
     }),
 
+  hasEvent: platform.hasEvent,
   removeEvent: platform.removeEvent,
 };

@@ -1,5 +1,6 @@
 import { createEventAsync, deleteEventAsync, getDefaultCalendarAsync } from 'expo-calendar/legacy';
 import { toDate } from '@/domain/local-time';
+import { findEvent } from './find-event';
 import type { PlatformCalendar } from './platform-calendar';
 
 export const iosCalendar: PlatformCalendar = {
@@ -10,5 +11,6 @@ export const iosCalendar: PlatformCalendar = {
   allDayTimes: day => ({ startDate: toDate(day), endDate: toDate(`${day}T23:59`), allDay: true }),
 
   createEvent: (calendarId, details) => createEventAsync(calendarId, details),
+  hasEvent: async eventId => (await findEvent(eventId)) !== null,
   removeEvent: eventId => deleteEventAsync(eventId),
 };

@@ -11,7 +11,7 @@ export interface EventTimes extends Partial<Pick<Event, 'timeZone' | 'endTimeZon
 type EventDetails = EventTimes & Pick<Event, 'title' | 'notes' | 'alarms'>;
 
 /** The part of the calendar that iOS and Android do differently. */
-export interface PlatformCalendar extends Pick<Calendar, 'removeEvent'> {
+export interface PlatformCalendar extends Pick<Calendar, 'hasEvent' | 'removeEvent'> {
   defaultAmong(calendars: SystemCalendar[]): Promise<SystemCalendar | undefined>;
   allDayTimes(day: LocalTime): EventTimes;
   createEvent(calendarId: string, details: EventDetails): Promise<string>;
