@@ -114,6 +114,8 @@ test("deleting asks about the task's event, which never blocks it", async ({ pag
     await answer(page, choice);
   }
 
+  await deleteTask('Kept', 'Cancel');
+  await button(page, 'Back').click();
   await deleteTask('Kept', 'Keep event');
   await deleteTask('Removed', 'Remove event');
   await deleteTask('Vanished', 'Remove event');

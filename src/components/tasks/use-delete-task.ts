@@ -32,6 +32,17 @@ function confirmDeletion(overlays: Overlays, task: Task, warning: string, offers
   });
 }
 
+function askAboutEvent(overlays: Overlays, task: Task) {
+  return overlays.ask<'remove' | 'keep'>({
+    title: 'Remove its event too?',
+    message: `You added ${quotedTitle(task)} to your calendar.`,
+    answers: [
+      { value: 'remove', title: 'Remove event', look: 'danger' },
+      { value: 'keep', title: 'Keep event', look: 'outline' },
+    ],
+  });
+}
+
 const ONLY_COPY = ' The original screenshot is gone, so this slice is the only copy.';
 const PERHAPS_ONLY_COPY = ' It may be the only copy.';
 const LAST_SLICE = ' It is the last slice of a screenshot that is waiting to be deleted too.';
@@ -44,20 +55,13 @@ async function deleteTask(app: App, overlays: Overlays, task: Task): Promise<voi
   const answer = await confirmDeletion(overlays, task, warning, stranded !== null);
   if (!answer) return;
 
-  const removesEvent =
-    task.calendarEventId !== null &&
-    (await overlays.confirm({
-      title: 'Remove its event too?',
-      message: `You added ${quotedTitle(task)} to your calendar.`,
-      confirmTitle: 'Remove event',
-      cancelTitle: 'Keep event',
-      destructive: true,
-    }));
+  const eventFate = task.calendarEventId ? await askAboutEvent(overlays, task) : 'keep';
+  if (!eventFate) return;
 
   await app.taskRemoval.remove(task.id, answer === 'restore' ? stranded : null);
   notify(answer === 'restore' ? 'Task deleted. Its original stays in Photos.' : 'Task deleted');
 
-  if (!removesEvent) return;
+  if (eventFate === 'keep') return;
   await app.calendarEvents
     .remove(task)
     .catch((error: unknown) =>
