@@ -130,6 +130,9 @@ test('a due date is set with or without a time, and cleared', async ({ page }) =
   await expectAccessibleInBothThemes(page);
 
   await button(page, 'Clear due date').click();
+  await button(page, 'Undo').click();
+  await expect(due).toContainText('May 1');
+  await button(page, 'Clear due date').click();
   await restartOnTasks(page);
   await openTask(page, 'Rent');
   await expect(due).toContainText('None');

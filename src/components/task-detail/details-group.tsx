@@ -1,20 +1,22 @@
 import { memo, useState } from 'react';
 import { useApp } from '@/components/app-context';
-import { Icon, type IconName, notify, Row, RowGroup, TextButton } from '@/components/ui';
+import { Icon, type IconName, Label, Row, RowGroup, TextButton } from '@/components/ui';
 import { type Detail, type DetailKind, linkOf } from '@/domain/details';
 import type { LocalTime } from '@/domain/local-time';
+import { withDecimalMark } from '@/domain/region';
 import type { Task } from '@/domain/task';
 import { spelledOut } from '@/domain/task-due';
 import { shorten } from '@/domain/text-edit';
+import { useChangeDue } from './use-change-due';
 import { useHandOff } from './use-hand-off';
 
 const ROWS_AT_FIRST = 5;
 const TITLE_LIMIT = 70;
 
-const KINDS: Record<DetailKind, { icon: IconName; verb: string; actionIcon: IconName }> = {
+const KINDS: Record<DetailKind, { icon: IconName; verb: string; actionIcon?: IconName }> = {
   amount: { icon: 'cash-outline', verb: 'Copy', actionIcon: 'copy-outline' },
   code: { icon: 'key-outline', verb: 'Copy', actionIcon: 'copy-outline' },
-  date: { icon: 'time-outline', verb: 'Make due', actionIcon: 'add-circle-outline' },
+  date: { icon: 'time-outline', verb: 'Make due' },
   link: { icon: 'link-outline', verb: 'Open', actionIcon: 'open-outline' },
   address: { icon: 'location-outline', verb: 'Show on a map', actionIcon: 'map-outline' },
   phone: { icon: 'call-outline', verb: 'Call', actionIcon: 'open-outline' },
@@ -27,8 +29,9 @@ interface DetailsGroupProps extends Pick<Task, 'id' | 'dueAt'> {
 }
 
 export const DetailsGroup = memo(function DetailsGroup(props: DetailsGroupProps) {
-  const { id, dueAt, suggestedDue } = props;
-  const { dates, taskEditing } = useApp();
+  const { dueAt, suggestedDue } = props;
+  const { dates, device } = useApp();
+  const makeDue = useChangeDue(props);
   const handOff = useHandOff();
   const [showsAll, setShowsAll] = useState(false);
 
@@ -37,20 +40,13 @@ export const DetailsGroup = memo(function DetailsGroup(props: DetailsGroupProps)
   if (details.length === 0) return null;
   const isFolded = !showsAll && details.length > ROWS_AT_FIRST + 1;
 
-  function makeDue(due: LocalTime) {
-    taskEditing.setDue(id, due);
-    notify(`Due ${spelledOut(due, dates)}`, {
-      title: 'Undo',
-      onPress: () => taskEditing.setDue(id, dueAt),
-    });
-  }
-
   function actOn({ kind, value }: Detail) {
     const url = linkOf({ kind, value });
     if (url) void handOff.openLink(url);
     else if (kind === 'address') void handOff.openMap(value);
     else if (kind === 'date') makeDue(value);
-    else void handOff.copy(value, value);
+    else if (kind === 'amount') void handOff.copy(withDecimalMark(value, device.region));
+    else void handOff.copy(value);
   }
 
   return (
@@ -67,7 +63,13 @@ export const DetailsGroup = memo(function DetailsGroup(props: DetailsGroupProps)
             detail={label}
             aria-label={[`${verb} ${title}`, label].filter(Boolean).join(', ')}
             onPress={() => actOn(detail)}>
-            <Icon name={actionIcon} size={20} tone="secondary" />
+            {actionIcon ? (
+              <Icon name={actionIcon} size={20} tone="secondary" />
+            ) : (
+              <Label variant="smallStrong" tone="accent-ink" maxFontSizeMultiplier={1.3}>
+                {verb}
+              </Label>
+            )}
           </Row>
         );
       })}

@@ -7,6 +7,7 @@ import type { LocalTime } from '@/domain/local-time';
 import type { Task } from '@/domain/task';
 import { isOverdue, spelledOut } from '@/domain/task-due';
 import { DueForm } from './due-form';
+import { useChangeDue } from './use-change-due';
 
 interface DueRowProps extends Pick<Task, 'id' | 'dueAt' | 'status'> {
   suggestedDue: LocalTime | null;
@@ -16,9 +17,10 @@ interface DueRowProps extends Pick<Task, 'id' | 'dueAt' | 'status'> {
 export const DueRow = memo(function DueRow({ id, dueAt, status, suggestedDue }: DueRowProps) {
   const { dates, device, taskEditing } = useApp();
   const { sheet } = useOverlays();
+  const changeDue = useChangeDue({ id, dueAt });
   const isLate = isOverdue({ dueAt, status }, useMinute());
 
-  function setDue(due: LocalTime | null) {
+  function setDue(due: LocalTime) {
     taskEditing.setDue(id, due);
     device.system.haptic('tick');
   }
@@ -36,7 +38,7 @@ export const DueRow = memo(function DueRow({ id, dueAt, status, suggestedDue }: 
       look="neutral"
       title="Clear"
       aria-label="Clear due date"
-      onPress={() => setDue(null)}
+      onPress={() => changeDue(null)}
     />
   ) : (
     suggestedDue && (

@@ -5,7 +5,7 @@ import { notify, notifyFailure } from '@/components/ui';
 export function useHandOff() {
   const { system, files } = useApp().device;
   return {
-    copy: (text: string, what: string) =>
+    copy: (text: string, what = text) =>
       system.copy(text).then(
         () => notify(`Copied ${what}`),
         (error: unknown) => notifyFailure("Couldn't copy.", error),
