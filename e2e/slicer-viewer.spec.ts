@@ -71,3 +71,32 @@ test('the viewer starts at a saved band, zooms, pans, and shares its image with 
   await expect.poll(phone.openImages).toBe(0);
   await expect.poll(phone.temporaryFiles).toEqual([]);
 });
+
+test('on a long picture, a button leads to the band, and another round the saved slices', async ({
+  page,
+  phone,
+}) => {
+  const { id } = await startSlicing(page, chat(9000));
+  await phone.holdRecognition(true);
+  const hint = page.getByText('Tap what matters');
+  await expect(hint).toBeInViewport({ ratio: 1 });
+  await button(page, 'Save and add another').click();
+  await expect(page.getByTestId('saved-band')).toHaveCount(1);
+
+  for (const edge of ['Bottom', 'Top'] as const) await edgeHandle(page, edge).press('End');
+  await expect(hint).toHaveCount(0);
+  await page.getByTestId('slicer-overview').click();
+  await expect(edgeHandle(page, 'Top')).not.toBeInViewport();
+  await button(page, 'Show selection').click();
+  await expect(edgeHandle(page, 'Top')).toBeInViewport();
+  await expect(button(page, 'Show selection')).toHaveCount(0);
+
+  await button(page, 'Save slice').click();
+  await button(page, 'Back').click();
+  await goToTab(page, 'deletion');
+  await page.getByTestId(`pending-${id}`).click();
+  for (const place of [1, 0]) {
+    await button(page, 'Next slice').click();
+    await expect(page.getByTestId('saved-band').nth(place)).toBeInViewport();
+  }
+});

@@ -75,3 +75,8 @@ export function offsetShowing(layout: PictureLayout, offset: number, rows: Band,
   const ends = [top - around, bottom + around - layout.frame.height];
   return clamp(clamp(offset, Math.min(...ends), Math.max(...ends)), 0, maxOffset(layout, 1));
 }
+
+/** The offset that puts the rows mid-frame, or their top at its top if they are taller. */
+export function offsetCentring(layout: PictureLayout, rows: Band): number {
+  return offsetShowing(layout, 0, rows, Infinity);
+}

@@ -1,8 +1,6 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useStore } from 'zustand';
-import { Label } from '@/components/ui';
 import { PictureScroller } from '@/components/viewer/picture-scroller';
 import { PictureView, TileFailure } from '@/components/viewer/picture-view';
 import { SavedBands } from '@/components/viewer/saved-bands';
@@ -13,6 +11,7 @@ import type { BandEditor } from './band-editor';
 import { Dimming } from './dimming';
 import { EdgeGrip } from './edge-grip';
 import { OverviewStrip } from './overview-strip';
+import { StageCue } from './stage-cue';
 import { useBandFollowing } from './use-band-following';
 import { useBandGestures } from './use-band-gestures';
 import type { Slicing } from './use-slicing';
@@ -29,19 +28,6 @@ function ReadAhead({ editor, viewport }: { editor: BandEditor; viewport: Viewpor
     return () => clearTimeout(timer);
   }, [editor, rows]);
   return null;
-}
-
-/** Fills the margin above the picture, until the top grip needs it. */
-function Hint({ editor, layout }: { editor: BandEditor; layout: PictureLayout }) {
-  const hasRoom = useStore(editor.state, ({ band }) => band.top * layout.scale > layout.margin / 2);
-  if (!hasRoom) return null;
-  return (
-    <View className="absolute inset-x-0 top-0 justify-center" style={{ height: layout.margin }}>
-      <Label variant="small" tone="secondary" maxFontSizeMultiplier={1.1} className="text-center">
-        Tap what matters, or drag the edges
-      </Label>
-    </View>
-  );
 }
 
 /** Suggests a block at the start, and again after each saved slice. True once it first has. */
@@ -91,7 +77,6 @@ export function SlicerStage({ uri, layout, slicing, saved }: SlicerStageProps) {
             />
             {slicing && (
               <>
-                <Hint editor={slicing.editor} layout={layout} />
                 <Dimming shown={slicing.shown} layout={layout} />
                 <SavedBands bands={saved} layout={layout} />
                 <EdgeGrip edge="top" slicing={slicing} layout={layout} />
@@ -102,6 +87,7 @@ export function SlicerStage({ uri, layout, slicing, saved }: SlicerStageProps) {
         </GestureDetector>
       </PictureScroller>
       {slicing && isReady && <ReadAhead editor={slicing.editor} viewport={viewport} />}
+      {slicing && isReady && <StageCue slicing={slicing} viewport={viewport} />}
       {slicing && isReady && hasOverview && (
         <OverviewStrip slicing={slicing} viewport={viewport} saved={saved} />
       )}

@@ -33,9 +33,9 @@ export function useBandFollowing(slicing: Slicing | null, viewport: Viewport): v
       resting.set(band);
       shown.set(cause === 'nudge' || cause === 'opening' ? band : withTiming({ ...band }, GLIDE));
       if (cause === 'nudge') reveal({ top: band[edge], bottom: band[edge] }, ROOM_AROUND_EDGE);
-      // The notice of the save covers the foot of the picture.
-      else if (cause === 'next') reveal(band, ROOM_AROUND_EDGE, mayAnimate);
-      else if (cause !== 'snap') reveal(band, GRIP.height, mayAnimate && cause === 'choice');
+      else if (cause === 'choice') reveal(band, GRIP.height, mayAnimate);
+      // The notice of a save or a decision covers the foot of the picture.
+      else if (cause !== 'snap') reveal(band, ROOM_AROUND_EDGE, mayAnimate && cause === 'next');
     });
   }, [slicing, viewport, mayAnimate]);
 }

@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui';
 import type { Band, Size } from '@/domain/geometry';
-import { offsetShowing, type PictureLayout } from '@/domain/picture-layout';
+import { offsetCentring, type PictureLayout } from '@/domain/picture-layout';
 import { onKeys } from './keys';
+import { NextBandButton } from './next-band-button';
 import { PictureFrame } from './picture-frame';
 import { PictureScroller } from './picture-scroller';
 import { PictureView, TileFailure } from './picture-view';
@@ -26,8 +27,7 @@ interface ViewerOptions {
 
 function LaidOutViewer(props: ViewerOptions & { state: PictureState; layout: PictureLayout }) {
   const { state, layout, label, bands = [], zoomable = false, testID } = props;
-  // A band that is taller than the frame is shown from its top.
-  const [startOffset] = useState(bands[0] ? offsetShowing(layout, 0, bands[0], Infinity) : 0);
+  const [startOffset] = useState(bands[0] ? offsetCentring(layout, bands[0]) : 0);
   const viewport = useViewport(layout, startOffset);
   const { gesture, scrollHeight, zoomIn, zoomOut } = useZoom(viewport);
   const shift = (points: number) => () => viewport.shiftTo(viewport.left.get() + points);
@@ -51,6 +51,7 @@ function LaidOutViewer(props: ViewerOptions & { state: PictureState; layout: Pic
           <SavedBands bands={bands} layout={layout} />
         </View>
       </PictureScroller>
+      {bands.length > 1 && !zoomOut && <NextBandButton bands={bands} viewport={viewport} />}
       {zoomable && (
         <View className="absolute bottom-3 right-4 flex-row rounded-full border border-line bg-card">
           <IconButton bare icon="remove" label="Zoom out" disabled={!zoomOut} onPress={zoomOut} />
