@@ -91,6 +91,16 @@ test('the menu takes the whole screenshot, or decides and moves on', async ({ pa
   await expect(page.getByTestId(`pending-${next}`)).toBeVisible();
 });
 
+test('the menu offers only what still applies', async ({ page, phone }) => {
+  await startSlicing(page, chat());
+  await phone.holdRecognition(true);
+  await button(page, 'Save and add another').click();
+  await expect(page.getByTestId('saved-band')).toHaveCount(1);
+  await button(page, 'More').click();
+  await expect(button(page, 'Whole screenshot')).toBeVisible();
+  await expect(button(page, /Dismiss|Mark for deletion/)).toHaveCount(0);
+});
+
 test('a picked image has no original to mark, and its copy goes on leaving', async ({
   page,
   phone,
@@ -117,6 +127,7 @@ test('an image that cannot be opened says why, and nothing changes', async ({ pa
   const inCloud = await addScreenshot(page);
   await phone.setCloudOnly([inCloud]);
   await phone.setOnline(false);
+  await page.getByTestId(`candidate-${inCloud}`).waitFor();
 
   for (const [id, message] of [
     [broken, /damaged/],

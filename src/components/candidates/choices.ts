@@ -26,5 +26,6 @@ export function choicesUnder(filter: CandidateFilter): Choice[] {
 
 /** Only those that would change something. */
 export function choicesFor({ status }: Screenshot): Choice[] {
+  if (status === 'deleted') return [];
   return [status === 'new' ? DISMISS : PUT_BACK, MARK].filter(choice => choice.value !== status);
 }

@@ -1,7 +1,7 @@
 import { useApp } from '@/components/app-context';
-import { choicesUnder } from '@/components/candidates/choices';
+import { choicesFor } from '@/components/candidates/choices';
 import { useApplyChoice } from '@/components/candidates/use-apply-choice';
-import { IconButton, notifyFailure, useOverlays } from '@/components/ui';
+import { IconButton, notify, notifyFailure, useOverlays } from '@/components/ui';
 import { wholeOf } from '@/domain/band';
 import { bandRefusal } from '@/domain/band-limits';
 import { nextToReview } from '@/domain/candidates';
@@ -28,19 +28,24 @@ function takeWhole(editor: BandEditor): void {
 export function SlicerMenu({ editor, shot, onDecided }: SlicerMenuProps) {
   const apply = useApplyChoice();
   const { choose } = useOverlays();
-  const { lists } = useApp().importer;
-  const items = [...(editor ? [WHOLE] : []), ...(shot ? choicesUnder('toReview') : [])];
+  const { importer, screenshots } = useApp();
 
   async function open() {
+    // A save, or a deletion elsewhere, may have changed it since the Slicer opened.
+    const latest = shot && screenshots.recordOf(shot);
+    const choices = latest ? choicesFor(latest).filter(({ value }) => value !== 'new') : [];
+    const items = [...(editor ? [WHOLE] : []), ...choices];
+    if (items.length === 0) return notify('There is nothing more to do with this image');
+
     const choice = await choose({ title: 'This screenshot', items });
     if (choice === 'whole') return editor && takeWhole(editor);
     if (!choice || !shot) return;
-    const next = nextToReview(lists.get('toReview'), shot);
+    const next = nextToReview(importer.lists.get('toReview'), shot);
     apply([shot], choice);
     onDecided(next);
   }
 
   return (
-    items.length > 0 && <IconButton bare icon="ellipsis-horizontal" label="More" onPress={open} />
+    (editor || shot) && <IconButton bare icon="ellipsis-horizontal" label="More" onPress={open} />
   );
 }
