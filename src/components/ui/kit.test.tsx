@@ -26,6 +26,17 @@ test("Undo keeps a touch that the toast's swipe asks for", () => {
   expect(screen.getByRole('button').props.onResponderTerminationRequest()).toBe(false);
 });
 
+test("a notice isn't hidden by the timer of the one before", () => {
+  jest.useFakeTimers();
+  render(<ToastHost />);
+  act(() => notify('Copied'));
+  act(() => {
+    notify('Saved');
+    jest.advanceTimersByTime(3000);
+  });
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
 let tappedRow = 0;
 
 test.each([

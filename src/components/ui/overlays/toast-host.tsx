@@ -22,6 +22,8 @@ interface Notice {
 function show(notice: Notice): void {
   const isBrief = !notice.action && !notice.isFailure && notice.message.length < 30;
   AccessibilityInfo.announceForAccessibility(notice.message);
+  // Stops the last notice's timer, which could otherwise hide this one before it is drawn.
+  Toast.hide();
   Toast.show({
     props: notice,
     visibilityTime: isBrief ? GLANCE_MS : READ_AND_ACT_MS,
