@@ -22,6 +22,8 @@ test.each([
   ['https://example.com/pay\n10:42', ['https://example.com/pay']],
   ['https://example.com/pay\n12/10/2026', ['https://example.com/pay']],
   ['example.com/a\nexample.org/b', ['https://example.com/a', 'https://example.org/b']],
+  ['Knows ASP.NET, vb.net and ADO.NET/SQL', []],
+  ['EXAMPLE.NET or https://asp.net', ['https://EXAMPLE.NET', 'https://asp.net']],
   ['https://example.com/a-very-lo…', []],
   ['https://example.com/a-very-lo...', []],
   ['https://bank.com@example.com/login', []],

@@ -10,6 +10,7 @@ const MAX_LINK_LENGTH = 2048;
 const EVERYDAY_ENDING = pattern`\.(?!${anyOf('md py sh rs so ps am pm')}$)${anyOf(`
   [a-z]{2} com org net edu gov int info biz app dev shop store online site xyz tech blog cloud
 `)}$`;
+const FRAMEWORK = /^(asp|ado|vb|ml)\.net$/i;
 
 /** Links and email addresses, also those that wrap over lines. */
 export function findLinks(text: string): Found[] {
@@ -83,6 +84,7 @@ function looksLikeSite(written: string): boolean {
   const [, scheme, host = '', path] = /^(\w+:\/\/)?([^/?#:]*)(\/\w)?/.exec(written) ?? [];
   if (/[-_]\.|\.-/.test(host)) return false;
   if (scheme) return host.includes('.') || host === 'localhost';
+  if (FRAMEWORK.test(host)) return false;
   if (path || /^www\./i.test(host)) return true;
   const startsSentence = /\.[A-Z][a-z]$/.test(host);
   return EVERYDAY_ENDING.test(host) && !startsSentence && /[a-z].+\.|\.com?$/i.test(host);
