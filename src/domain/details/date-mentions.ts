@@ -5,7 +5,7 @@ import type { Span } from './detail';
 import { englishDates, MAY_NAME_DAY } from './english-dates';
 import { englishChrono, localChrono } from './libraries';
 import type { Locale } from './locale';
-import { matchesOf, rankBy, upTo, withoutOverlaps } from './text';
+import { matchesOf, rankBy, upTo, withoutOverlaps, WORD } from './text';
 
 /** A day that chrono-node read, before any judgement of whether it matters. */
 export interface Mention extends Span {
@@ -49,10 +49,8 @@ function readingsOf(text: string, takenAt: Date, { language, dayFirst }: Locale)
   const english = MAY_NAME_DAY.test(text) ? read(englishDates()) : [];
   // The region orders 05/06, whatever the language. The British parser can't read "May 12".
   const byRegion = dayFirst && NUMERIC_DATE.test(text) ? read(englishChrono().GB) : english;
-  const longestFirst = rankBy(
-    [...english, ...read(localChrono(language))],
-    reading => reading.text.length,
-  );
+  const local = WORD.test(text) ? read(localChrono(language)) : [];
+  const longestFirst = rankBy([...english, ...local], reading => reading.text.length);
   return [
     ...byRegion.filter(reading => NUMERIC_DATE.test(reading.text)),
     ...rankBy(longestFirst, reading => Number(reading.start.isCertain('day'))),

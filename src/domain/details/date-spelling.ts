@@ -25,6 +25,8 @@ const NOT_TODAY = pattern`\b(?:
   now(?= (?:through|thru|until|till?|to)\b)
 )`;
 const DECIMAL = /(?<![\d.])\d{3,9}\.\d\d?(?![.\d])/g;
+// Longer than any range of dates, and slow for chrono-node to rule out.
+const CHAIN_OF_NUMBERS = /\b(?:\d{1,4}[-./]){8,}/g;
 const WITHIN = /\binnerhalb von\b|\b(?:binnen|innert)(?= \d+ tagen)|\bsous(?= \d+ jours)/i;
 
 // chrono-node's time multiplies with each length of time in a row, so "1 day 2 h 5 min" is cut after two.
@@ -52,6 +54,7 @@ export function respell(text: string, takenAt: Date, { dayFirst }: Locale): stri
     .replace(/\bweds\b/gi, 'Wed ')
     .replace(/&(?<=\d &)(?= \d)/g, '-')
     .replace(DECIMAL, hide)
+    .replace(CHAIN_OF_NUMBERS, hide)
     .replace(everywhere(NOT_TODAY), hide)
     .replace(everywhere(WITHIN), within =>
       /sous/i.test(within) ? 'dans' : 'in'.padEnd(within.length),

@@ -103,7 +103,7 @@ export interface Surroundings {
   isAlone: boolean;
 }
 
-const WORD = pattern`[${LETTER}]{2}|[\u0370-\u1fff\u3040-\ud7af]`;
+export const WORD = pattern`[${LETTER}]{2}|[\u0370-\u1fff\u3040-\ud7af]`;
 
 export function around(text: string, { start, end }: Span): Surroundings {
   const [before = '', above = ''] = text
