@@ -201,3 +201,29 @@ test.each([
   ['de-DE', 'The best camera in a phone'],
   ['nl-NL', 'Dat is zo leuk'],
 ])('on a phone in %s, %j has no due date', (locale, text) => expect(due(text, locale)).toBeNull());
+
+describe('a list of conversations', () => {
+  test.each([
+    'Priya Nair Tue\nYou: On my way\nOwen Marsh Mar 9\nThanks again!',
+    'Priya Nair 8:14 AM\nOk\nshop2291 Jun 2\nYou:Stop',
+    'Priya Nair\n8:14 AM >\nOk\nDad\nYesterday >\nGood luck\nOwen Marsh\nMar 9 >\nThanks again!',
+    'Priya Nair Jun 2\nOk\nDad May 20\nGood luck\nOwen Marsh May 3\nThanks again!',
+  ])('%j has no due date', text => expect(due(text)).toBeNull());
+
+  test.each([
+    'Priya Nair Tue\nYou: Dinner Oct 20\nOwen Marsh Mar 9\nThanks again!',
+    'Dad Yesterday\nThe party is on Oct 20\nPriya Nair Mon\nOk\nOwen Marsh Mar 9\nThanks!',
+    'Leeds Oct 20\nTown Hall\nYork Oct 22\nBarbican\nHull Oct 25\nCity Hall',
+    'Yesterday\nAny plans?\n18:02\nConcert Oct 20\nCome along\n18:04',
+    'Concert Oct 20\nPrinted Oct 5\nOrdered Oct 1',
+    'You: Which day?\nOct 20',
+  ])('%j keeps its plan', text => expect(due(text)).toBe('2026-10-20'));
+});
+
+test.each([
+  ['Vet tomorrow at half past 3', '2026-10-08T15:30'],
+  ['Friday, quarter past ten', '2026-10-09T10:15'],
+  ['Dinner at a quarter to 8 on Friday', '2026-10-09T19:45'],
+  ['Be there by quarter to one', '2026-10-07T12:45'],
+  ['Sales rose last quarter to 5 million', null],
+])('the spoken time in %j is %s', (text, time) => expect(due(text)).toBe(time));

@@ -2,6 +2,7 @@ import type { ParsedComponents } from 'chrono-node';
 import dayjs, { type Dayjs } from 'dayjs';
 
 import { toLocalTime } from '../local-time';
+import { findConversationDates } from './conversation-list';
 import { findMentions, isNumbered, isWeekdayOnly, type Mention } from './date-mentions';
 import { isNoise } from './date-noise';
 import { roleOf, type DateRole } from './date-roles';
@@ -37,11 +38,12 @@ export function findDates(text: string, takenAt: Date, locale: Locale): FoundDat
   const today = dayjs(takenAt).startOf('day');
   const dates: FoundDate[] = [];
   const mentions = findMentions(text, takenAt, locale);
+  const conversationDates = findConversationDates(text, mentions);
 
   for (const [index, mention] of mentions.entries()) {
     const near = around(text, mention);
     const role = roleOf(near, mention.start - (dates[dates.length - 1]?.end ?? 0));
-    if (isNoise(mention, near, role, takenAt)) continue;
+    if (isNoise(mention, near, role, takenAt) || conversationDates.includes(mention)) continue;
 
     const { start, end } = mention;
     const day = dayOf(mention, near, role, today).subtract(daysRun(mention, dates, today), 'day');

@@ -6,7 +6,7 @@ export interface Detail {
   value: string;
   /** As written, on one line. */
   text: string;
-  /** What the text calls it: "Reference", "Pickup code". */
+  /** What the text calls it: "Reference", "Pickup code", "Late fee". */
   label?: string;
 }
 

@@ -9,7 +9,10 @@ import { readLocale } from './locale';
 import { findPasswords } from './passwords';
 import { findPhones } from './phones';
 import { findReferences } from './references';
+import { withoutStatusBar } from './status-bar';
 import { claim, linesOf, tidy } from './text';
+import { withClocksInDigits } from './times';
+import { withLabels } from './value-labels';
 import { unwrap } from './wraps';
 
 /** A price list or a timetable would bury everything else. */
@@ -18,7 +21,7 @@ const MAX_OF_A_KIND = 6;
 /** The surest rules go first and claim their part, so an order number is never also a phone number. */
 export function scan(recognized: string, context: DetailContext) {
   const locale = readLocale(context.locale);
-  let text = linesOf(tidy(recognized)).join('\n');
+  let text = withClocksInDigits(withoutStatusBar(linesOf(tidy(recognized))).join('\n'));
   const take = <T extends Found>(found: T[]) => {
     text = claim(text, found);
     return found;
@@ -34,21 +37,22 @@ export function scan(recognized: string, context: DetailContext) {
   const dates = take(findDates(text, context.takenAt, locale));
   const codes = [...passwords, ...labelled, ...findReferences(text)];
   const due = dates.find(date => date.fitness > 0);
-  return { links, amounts, codes, addresses, phones, dates, due };
+  return { links, amounts, codes, addresses, phones, dates, due, rest: text };
 }
 
 /** What can be acted on in a text, the most useful first. */
 export function findDetails(text: string, context: DetailContext): Detail[] {
-  const { amounts, codes, addresses, links, phones, dates, due } = scan(text, context);
+  const { amounts, codes, addresses, links, phones, dates, due, rest } = scan(text, context);
+  const labelledDates = withLabels(rest, dates);
   const details: Detail[] = [];
   for (const found of [
-    ...amounts,
+    ...withLabels(rest, amounts),
     ...codes,
-    ...(due ? [due] : []),
+    ...labelledDates.filter(date => date.start === due?.start),
     ...addresses,
     ...links,
     ...phones,
-    ...dates,
+    ...labelledDates,
   ]) {
     const { kind, value, text, label } = found;
     const sameKind = details.filter(detail => detail.kind === kind);

@@ -2,6 +2,7 @@ import type { LocalTime } from '../local-time';
 import type { FoundDate } from './dates';
 import type { Detail, DetailContext } from './detail';
 import { scan } from './find-details';
+import { withoutStatusBar } from './status-bar';
 import { LETTER, linesOf, matchesOf, oneLine, pattern, rankBy, tidy } from './text';
 
 const MAX_PARTS = 3;
@@ -47,7 +48,7 @@ function when(
 }
 
 function tellingLine(text: string, title: string): string {
-  const lines = linesOf(text);
+  const lines = withoutStatusBar(linesOf(text));
   // A long first line is cut short in the title.
   const titleLine = lines.findIndex(
     line => title !== '' && line.startsWith(oneLine(title).replace(/…$/, '')),

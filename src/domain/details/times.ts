@@ -1,7 +1,16 @@
 import type { Mention } from './date-mentions';
 import type { Span } from './detail';
 import { WEEKDAY } from './english-dates';
-import { anyOf, around, LETTER, matchesOf, pattern, words, type Surroundings } from './text';
+import {
+  anyOf,
+  around,
+  everywhere,
+  LETTER,
+  matchesOf,
+  pattern,
+  words,
+  type Surroundings,
+} from './text';
 
 interface TimeOfDay {
   hour: number;
@@ -50,6 +59,22 @@ const EVENING = pattern`${words(`
   dinner drinks party tonight tonite evening night pub movie concert tarde noche soir sera
 `)}`;
 const MORNING = pattern`${words('morning breakfast flight train bus departs? departure boarding alarm run gym')}`;
+
+const HOURS = 'one two three four five six seven eight nine ten eleven twelve';
+// Sales that "rose last quarter to 5 million" did so at no time of day.
+const SPOKEN_CLOCK = pattern`\b(half[ -]past|(?:a )?quarter[ -]past|
+  (?<=(?:at|by|around|until|day,?|tomorrow) )(?:a )?quarter[ -]to)
+  [ ](1[0-2]|[1-9]|${anyOf(HOURS)})
+  (?=[ap]m|\b)(?![:.,]\d|%)`;
+
+/** "Half past 3" becomes "3:30", which every rule for times can read. */
+export function withClocksInDigits(text: string): string {
+  return text.replace(everywhere(SPOKEN_CLOCK), (_, part: string, named: string) => {
+    const hour = Number(named) || HOURS.split(' ').indexOf(named.toLowerCase()) + 1;
+    if (/to$/i.test(part)) return `${hour - 1 || 12}:45`;
+    return `${hour}:${/half/i.test(part) ? 30 : 15}`;
+  });
+}
 
 /** The time that goes with a day: part of its mention, or set apart from it as tickets do. */
 export function timeOf(
