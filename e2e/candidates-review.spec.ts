@@ -19,6 +19,7 @@ import {
   restart,
   slicerReady,
   test,
+  touchDrag,
 } from './support';
 
 test('tiles show the top of each image under day headings that follow midnight', async ({
@@ -157,4 +158,15 @@ test('the menu and Select work by keyboard, on a small phone', async ({ page }) 
   await expect(lastItem).toBeInViewport({ ratio: 1 });
   await lastItem.press('Enter');
   await expectTiles(page, [ids[3]]);
+});
+
+test('lifting the finger after a long press presses nothing in the menu', async ({ page }) => {
+  await installAtNoon(page);
+  const ids = await addAged(page, 1, 2, 3, 4, 5, 6, 7, 8, 9);
+  const dismiss = button(page, 'Dismiss');
+  await touchDrag(tile(page, ids[7]), {
+    whileHeld: async () => (await dismiss.elementHandle()).waitForElementState('stable'),
+  });
+  await answer(page, 'Close');
+  await expectTiles(page, ids);
 });

@@ -1,8 +1,24 @@
+import { useRef } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 import { useFirstTaps } from './use-first-taps';
 
+/** Lifting the finger after a long press must not click the menu that has opened under it. */
+function useLongPress(onLongPress: PressableProps['onLongPress']): PressableProps {
+  const hasFired = useRef(false);
+  if (!onLongPress) return {};
+  return {
+    onTouchStart: () => (hasFired.current = false),
+    onLongPress(event) {
+      hasFired.current = true;
+      onLongPress(event);
+    },
+    onTouchEnd: event => hasFired.current && event.preventDefault(),
+  };
+}
+
 /** Anything that can be tapped: a button to screen readers, dimmed while pressed. */
-export function Touchable({ className = '', disabled, onPress, ...props }: PressableProps) {
+export function Touchable(props: PressableProps) {
+  const { className = '', disabled, onPress, onLongPress, ...rest } = props;
   return (
     <Pressable
       role="button"
@@ -10,7 +26,8 @@ export function Touchable({ className = '', disabled, onPress, ...props }: Press
       disabled={!!disabled}
       className={`active:opacity-60 ${className}`}
       onPress={useFirstTaps(onPress, props['aria-label'])}
-      {...props}
+      {...useLongPress(onLongPress)}
+      {...rest}
     />
   );
 }
