@@ -3,6 +3,8 @@ import { createFakeDevice } from '../test/fake-device';
 import { settle } from '../test/launch';
 import { renderApp } from '../test/render-app';
 
+jest.useFakeTimers();
+
 async function press(name) {
   fireEvent.press(screen.getByRole('button', { name }));
   await act(settle);

@@ -24,6 +24,8 @@ export async function openWithMarked<const Originals extends readonly MarkedOrig
 ) {
   const phone = phoneOf(page);
   await launch(page);
+  // An app that is still starting would recover the files below as tasks of their own.
+  await page.getByText('Allow photo access').waitFor();
   const size = { width: 390, height: 844 };
   const plain = { ...size, url: await drawScreenshot(page, size) };
   const now = Date.now();

@@ -31,6 +31,7 @@ test('"Slice again" and "Next screenshot" go on without piling up screens', asyn
   phone,
 }) => {
   await install(page);
+  await phone.holdRecognition(true);
   const ids = [await addScreenshot(page), await addScreenshot(page)];
   await sliceCandidate(page, ids[1]);
   await expect(button(page, 'Next screenshot')).toBeVisible();
@@ -58,6 +59,7 @@ test('deleting the last open slice of a pending original offers to restore it', 
   phone,
 }) => {
   await install(page);
+  await phone.holdRecognition(true);
   const id = await addScreenshot(page);
   await sliceCandidate(page, id);
   await button(page, 'Slice again').click();

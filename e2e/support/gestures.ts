@@ -14,6 +14,8 @@ interface Drag {
 }
 
 interface Pointer {
+  /** Steps of a swipe that follow the touch at once, or a slow machine would make a long press. */
+  headStart: number[];
   down(point: Point): Promise<unknown>;
   move(point: Point): Promise<unknown>;
   up(): Promise<unknown>;
@@ -34,9 +36,12 @@ async function drag(
   pointer: Pointer,
 ) {
   const { x, y } = await middleOf(target);
-  await pointer.down({ x, y });
-  for (let step = 1; step <= steps && (dx || dy); step++) {
-    await pointer.move({ x: x + (dx * step) / steps, y: y + (dy * step) / steps });
+  const moveTo = (step: number) =>
+    pointer.move({ x: x + (dx * step) / steps, y: y + (dy * step) / steps });
+  const early = dx ? pointer.headStart : [];
+  await Promise.all([pointer.down({ x, y }), ...early.map(moveTo)]);
+  for (let step = early.length + 1; step <= steps && (dx || dy); step++) {
+    await moveTo(step);
     await target.page().evaluate(() => new Promise(requestAnimationFrame));
   }
   await whileHeld?.();
@@ -47,6 +52,7 @@ async function drag(
 export function mouseDrag(target: Locator, path: Drag) {
   const { mouse } = target.page();
   return drag(target, path, {
+    headStart: [],
     down: ({ x, y }) => mouse.move(x, y).then(() => mouse.down()),
     move: ({ x, y }) => mouse.move(x, y),
     up: () => mouse.up(),
@@ -59,6 +65,7 @@ export async function touchDrag(target: Locator, path: Drag) {
   const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: Point[]) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
   await drag(target, path, {
+    headStart: [1, 2],
     down: point => touch('touchStart', point),
     move: point => touch('touchMove', point),
     up: () => touch('touchEnd'),

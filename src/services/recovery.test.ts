@@ -66,4 +66,5 @@ test.each([0, 20])('text is read while recovery has got no further than %i slice
   await settle();
   const states = restarted.tasks.getState().inOrder.map(task => task.ocrState);
   expect(states).toEqual(Array(count + 1).fill('done'));
+  void restarted.stop();
 });
