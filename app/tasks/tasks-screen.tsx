@@ -31,8 +31,14 @@ export function TasksScreen() {
   const [filter, setFilter] = useState<Filter>('open');
   const [isSearching, setIsSearching] = useState(false);
 
-  const hasAny = lists.open.length + lists.done.length > 0;
-  if (isSearching && !hasAny) setIsSearching(false);
+  // A new task must not seem missing because the list was left on Done or in a search.
+  const count = lists.open.length + lists.done.length;
+  const [knownCount, setKnownCount] = useState(count);
+  if (count !== knownCount) setKnownCount(count);
+  if (count > knownCount) setFilter('open');
+
+  const hasAny = count > 0;
+  if (isSearching && (!hasAny || count > knownCount)) setIsSearching(false);
 
   return (
     <TabPage

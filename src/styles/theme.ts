@@ -5,6 +5,8 @@ export type Palette = typeof palettes.light;
 export type ColorName = keyof Palette;
 
 export const GUTTER = 16;
+/** Lets a list's last row scroll clear of a toast. */
+export const LIST_FOOT = { paddingBottom: 72 };
 
 /** For components that can't take a class: icons, animated views and other libraries' views. */
 export function usePalette(): Palette {

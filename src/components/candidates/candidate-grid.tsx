@@ -1,12 +1,13 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, useMemo, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, useMemo, useRef, useState } from 'react';
 import { RefreshControl, ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApp } from '@/components/app-context';
 import type { Selection } from '@/components/ui';
 import { type CandidateFilter, type GridItem, isDay, underDays } from '@/domain/candidates';
 import type { Screenshot } from '@/domain/screenshot';
-import { GUTTER, usePalette } from '@/styles/theme';
+import { GUTTER, LIST_FOOT, usePalette } from '@/styles/theme';
 import { CandidateTile, TILE_GAP } from './candidate-tile';
 import { DayHeading } from './day-heading';
 import { ImportBanner } from './import-banner';
@@ -16,7 +17,7 @@ import type { CandidateActions } from './use-candidate-actions';
 const MIN_COLUMNS = 3;
 const WIDEST_COLUMN = 160;
 const SIDE_PADDING = GUTTER - TILE_GAP / 2;
-const CONTENT_STYLE = { paddingHorizontal: SIDE_PADDING, paddingBottom: GUTTER };
+const CONTENT_STYLE = { paddingHorizontal: SIDE_PADDING, ...LIST_FOOT };
 /** The banner scrolls away with the grid, as with large text it would leave the grid no room. */
 const BANNER_STYLE = { marginHorizontal: -SIDE_PADDING };
 /** Holding the first row in place would push a new day's screenshots out of view above it. */
@@ -69,6 +70,8 @@ export const CandidateGrid = memo(function CandidateGrid(props: CandidateGridPro
   const { columns, tileWidth } = useColumns();
   const refreshControl = usePullToRefresh();
   const items = useMemo(() => underDays(shots), [shots]);
+  const list = useRef<FlashListRef<GridItem>>(null);
+  useScrollToTop(list);
 
   const renderItem = useCallback<ListRenderItem<GridItem>>(
     ({ item }) =>
@@ -95,6 +98,7 @@ export const CandidateGrid = memo(function CandidateGrid(props: CandidateGridPro
   }
   return (
     <FlashList
+      ref={list}
       testID="candidates-grid"
       data={items}
       renderItem={renderItem}

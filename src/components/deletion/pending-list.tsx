@@ -4,6 +4,7 @@ import { type ReactElement, useCallback, useRef } from 'react';
 import { useApp } from '@/components/app-context';
 import type { Selection } from '@/components/ui';
 import type { Screenshot } from '@/domain/screenshot';
+import { LIST_FOOT } from '@/styles/theme';
 import { PendingRow } from './pending-row';
 import { useDeletionActions } from './use-deletion-actions';
 import type { SlicesOf } from './use-saved-slices';
@@ -48,6 +49,7 @@ export function PendingList({
       ref={list}
       data={shots}
       keyExtractor={idOf}
+      contentContainerStyle={LIST_FOOT}
       ListHeaderComponent={header}
       // Otherwise a row that is marked or put back at the top arrives out of sight.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { EmptyMessage, Label, Spoken } from '@/components/ui';
 import type { Task } from '@/domain/task';
 import { searchOver, searchWords } from '@/domain/task-search';
+import { LIST_FOOT } from '@/styles/theme';
 import { SearchResult, SearchWordsContext } from './search-result';
 import { useTaskCommands } from './use-task-commands';
 
@@ -48,6 +49,7 @@ const ResultList = memo(function ResultList({ ref, found, missed }: ResultListPr
           message={`No task has “${missed}” in its title, note or text.`}
         />
       }
+      contentContainerStyle={LIST_FOOT}
       drawDistance={DRAWN_BEYOND_SCREEN}
       maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"

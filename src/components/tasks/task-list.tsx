@@ -6,7 +6,7 @@ import { useApp } from '@/components/app-context';
 import type { LocalTime } from '@/domain/local-time';
 import type { Task } from '@/domain/task';
 import { momentThatMatters } from '@/domain/task-due';
-import { GUTTER } from '@/styles/theme';
+import { GUTTER, LIST_FOOT } from '@/styles/theme';
 import { TaskCard } from './task-card';
 import { useDragWindow } from './use-drag-window';
 import { IsTouchedContext, useReorderPan } from './use-reorder-pan';
@@ -68,6 +68,7 @@ export function TaskList({ tasks, now }: { tasks: Task[]; now: LocalTime }) {
         onReorder={reorder}
         panGesture={pan}
         scrollEnabled={!isSwiping}
+        contentContainerStyle={LIST_FOOT}
         initialNumToRender={4}
         maxToRenderPerBatch={3}
         {...dragWindow.listProps}
