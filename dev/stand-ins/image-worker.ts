@@ -13,6 +13,9 @@ function crop(source: ImageBitmap, rows: Band): OffscreenCanvas {
   const height = Math.min(source.height, Math.round(rows.bottom)) - top;
   if (!(height > 0)) throw new Error('The rows lie outside the image');
   const context = newContext(source.width, height);
+  // As on iOS, what is transparent turns white in a JPEG.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, source.width, height);
   context.drawImage(source, 0, -top);
   return context.canvas;
 }
