@@ -11,7 +11,7 @@ it.each([
 });
 
 it('promises Recently Deleted only where there is one', () => {
-  expect(describeDeletion(2, true)).toMatch(/them to Recently Deleted.*iCloud.*they leave/);
+  expect(describeDeletion(3, true)).toMatch(/them all to Recently Deleted.*iCloud.*they leave/);
   expect(describeDeletion(1, false)).toBe("Deletes it permanently. This can't be undone.");
 });
 

@@ -7,7 +7,9 @@ export function describeLoss(count: number, unsaved: number): string {
 
 /** What the system does with deleted photos. Only iOS keeps them for a while. */
 export function describeDeletion(count: number, recoverable: boolean): string {
-  const [them, theyLeave] = count === 1 ? ['it', 'it leaves'] : ['them', 'they leave'];
+  // After "2 have nothing saved", a bare "them" would read as those two.
+  const them = ['them', 'it', 'both'][count] ?? 'them all';
+  const theyLeave = count === 1 ? 'it leaves' : 'they leave';
   return recoverable
     ? `Moves ${them} to Recently Deleted. With iCloud Photos, ${theyLeave} your other devices too.`
     : `Deletes ${them} permanently. This can't be undone.`;

@@ -101,7 +101,7 @@ export function EventForm({ draft, calendarName, onTitleEdit, onSubmit }: EventF
         </View>
       )}
       <Label variant="small" tone="secondary">
-        Goes in your “{calendarName}” calendar, with an alert. Choose another in Tearoff’s Settings.
+        Goes in your “{calendarName}” calendar, with an alert. You can pick another in Settings.
       </Label>
       <FieldError message={formState.errors.root?.message} />
       <PillButton title="Add event" busy={formState.isSubmitting} onPress={() => void submit()} />

@@ -1,8 +1,10 @@
 import type { ComponentProps } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/app-context';
+import { usePendingCount } from '@/components/deletion/use-pending-count';
 import { EmptyMessage, LoadingState } from '@/components/ui';
 import type { CandidateFilter } from '@/domain/candidates';
+import { countOf } from '@/domain/text';
 
 const MESSAGES: Record<CandidateFilter, ComponentProps<typeof EmptyMessage>> = {
   toReview: { icon: 'images-outline', message: 'No recent screenshots. Take one, then come back.' },
@@ -16,6 +18,11 @@ const MESSAGES: Record<CandidateFilter, ComponentProps<typeof EmptyMessage>> = {
   },
 };
 
+function nextStep(isLimited: boolean, waiting: number): string | undefined {
+  if (isLimited) return 'With limited access, share it through “Choose more”.';
+  if (waiting > 0) return `Pending Deletion has ${countOf(waiting, 'original')} to clear away.`;
+}
+
 /** Says that a list is empty only once that is known. */
 export function NoCandidates({ filter }: { filter: CandidateFilter }) {
   const { importer, library, tasks } = useApp();
@@ -23,8 +30,10 @@ export function NoCandidates({ filter }: { filter: CandidateFilter }) {
   const hasScanned = useStore(importer.scans, scans => scans.finishedUnder === access);
   const hasFailed = useStore(importer.scans, scans => scans.failure !== null);
   const awaitsTasks = useStore(tasks, state => filter === 'sliced' && !state.loaded);
+  const waiting = usePendingCount();
 
   if (hasFailed) return null;
   if (!hasScanned || awaitsTasks) return <LoadingState label="Looking for screenshots" />;
-  return <EmptyMessage {...MESSAGES[filter]} />;
+  const note = filter === 'toReview' ? nextStep(access === 'limited', waiting) : undefined;
+  return <EmptyMessage {...MESSAGES[filter]} note={note} />;
 }

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { useApp } from '@/components/app-context';
 import { useDayName } from '@/components/candidates/use-day-name';
 import { Icon, Label, useIsCramped } from '@/components/ui';
-import type { DateFormats } from '@/domain/date-formats';
 import type { Screenshot } from '@/domain/screenshot';
 import { countOf } from '@/domain/text';
 import type { SavedSlices } from '@/services/deletion/slice-audit';
@@ -25,26 +24,33 @@ function verdictOn(slices: SavedSlices | null) {
   return { icon: 'checkmark-circle', tone: 'success', text } as const;
 }
 
-function detailOf({ shot, slices }: SavedStatusProps, dates: DateFormats): string {
+/** "today", "yesterday" or "12 May". */
+function useDayInSentence(moment: number) {
+  const { dates } = useApp();
+  const name = useDayName(moment);
+  const isRecent = Math.abs(dates.daysFromToday(moment)) <= 1;
+  return { isRecent, day: isRecent ? name.toLowerCase() : dates.day(moment) };
+}
+
+function detailOf(slices: SavedSlices | null, dayTaken: string): string {
   if (slices?.saved.length) return slices.saved.map(task => task.title).join(' · ');
-  return slices?.lost.length ? 'Its slice is missing' : `Taken ${dates.day(shot.createdAt)}`;
+  return slices?.lost.length ? 'Its slice is missing' : `Taken ${dayTaken}`;
 }
 
 function MarkedLine({ markedAt }: { markedAt: number }) {
   const { dates } = useApp();
-  const day = useDayName(markedAt);
-  const time = useIsCramped() ? '' : `, ${dates.time(markedAt)}`;
-  const isRecent = Math.abs(dates.daysFromToday(markedAt)) <= 1;
+  const { day, isRecent } = useDayInSentence(markedAt);
+  const time = useIsCramped() || !isRecent ? '' : `, ${dates.time(markedAt)}`;
   return (
     <Label variant="small" tone="secondary" maxFontSizeMultiplier={LARGEST_TYPE}>
-      Marked {isRecent ? day.toLowerCase() + time : dates.day(markedAt)}
+      Marked {day + time}
     </Label>
   );
 }
 
 /** What is kept of an original, and when it was marked. */
 export function SavedStatus({ shot, slices }: SavedStatusProps) {
-  const { dates } = useApp();
+  const taken = useDayInSentence(shot.createdAt);
   const { icon, tone, text } = verdictOn(slices);
   return (
     <View className="flex-1 gap-0.5">
@@ -55,7 +61,7 @@ export function SavedStatus({ shot, slices }: SavedStatusProps) {
         </Label>
       </View>
       <Label variant="small" maxFontSizeMultiplier={LARGEST_TYPE} numberOfLines={2}>
-        {detailOf({ shot, slices }, dates)}
+        {detailOf(slices, taken.day)}
       </Label>
       {shot.markedAt !== null && <MarkedLine markedAt={shot.markedAt} />}
     </View>

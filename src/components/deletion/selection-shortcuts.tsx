@@ -25,13 +25,14 @@ export function SelectionShortcuts({ shots, slicesOf, hasAll, onSelect }: Select
         title={hasAll ? 'None' : 'All'}
         onPress={() => select(hasAll ? [] : shots)}
       />
-      <PillButton
-        compact
-        look="neutral"
-        title="All with a saved slice"
-        disabled={saved.length === 0}
-        onPress={() => select(saved)}
-      />
+      {saved.length > 0 && (
+        <PillButton
+          compact
+          look="neutral"
+          title="All with a saved slice"
+          onPress={() => select(saved)}
+        />
+      )}
     </View>
   );
 }

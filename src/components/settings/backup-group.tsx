@@ -11,6 +11,7 @@ export function BackupGroup() {
   async function importAndReport() {
     const counts = await backup.pickAndImport();
     if (!counts) return;
+    if (counts.added === 0) return notify('Every task in that backup is already here.');
     const kept = counts.alreadyHere > 0 ? ` Kept the ${counts.alreadyHere} already here.` : '';
     notify(`Added ${countOf(counts.added, 'task')}.${kept}`);
   }

@@ -14,10 +14,11 @@ export function WipeRow() {
     const decided = screenshots
       .getState()
       .inOrder.filter(({ status }) => status !== 'new' && status !== 'deleted');
+    const choices =
+      decided.length > 0 ? `, your choices for ${countOf(decided.length, 'screenshot')}` : '';
     return (
-      `This permanently deletes ${countOf(taskCount, 'task')}, ${countOf(taskCount, 'slice')}, ` +
-      `your choices for ${countOf(decided.length, 'screenshot')} and your settings. ` +
-      'Your photos and calendar events stay.'
+      `This permanently deletes ${countOf(taskCount, 'task')}, ${countOf(taskCount, 'slice')}` +
+      `${choices} and your settings. Your photos and calendar events stay.`
     );
   }
 

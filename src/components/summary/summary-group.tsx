@@ -9,7 +9,7 @@ const HINTS: Record<Task['summaryState'], string> = {
   none: 'Sends the recognized text, never the image.',
   done: 'Made from the recognized text.',
   pending: 'Summarizing…',
-  failed: 'Summary failed. Check your connection.',
+  failed: 'Summary failed. You may be offline, or the service busy.',
 };
 
 type Summarized = Pick<Task, 'id' | 'ocrText' | 'summary' | 'summaryState'>;

@@ -8,12 +8,14 @@ interface EmptyStateProps {
   icon: IconName;
   title?: string;
   message: string;
+  /** Small print under the message. */
+  note?: string;
   /** Buttons that lead on from here. */
   children?: ReactNode;
 }
 
 /** Says why there is nothing to show, and what to do next. For use inside a list. */
-export function EmptyMessage({ icon, title, message, children }: EmptyStateProps) {
+export function EmptyMessage({ icon, title, message, note, children }: EmptyStateProps) {
   return (
     <View className="grow items-center justify-center gap-2 px-8 py-8">
       <View className="mb-2 h-16 w-16 items-center justify-center rounded-full bg-accent-muted">
@@ -27,6 +29,11 @@ export function EmptyMessage({ icon, title, message, children }: EmptyStateProps
       <Label tone="secondary" className="max-w-80 text-center">
         {message}
       </Label>
+      {!!note && (
+        <Label variant="small" tone="secondary" className="max-w-80 text-center">
+          {note}
+        </Label>
+      )}
       {!!children && <View className="mt-3 min-w-48 gap-2">{children}</View>}
     </View>
   );

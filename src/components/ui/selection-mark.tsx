@@ -5,7 +5,7 @@ import { Icon } from './icon';
 export function SelectionMark({ selected }: { selected: boolean }) {
   return (
     <View
-      className={`h-6 w-6 items-center justify-center rounded-full border-2 ${selected ? 'border-accent bg-accent' : 'border-secondary bg-card'}`}>
+      className={`h-6 w-6 items-center justify-center rounded-full border-2 ${selected ? 'border-accent bg-accent' : 'border-secondary bg-white/30'}`}>
       {selected && <Icon name="checkmark" size={16} tone="on-fill" />}
     </View>
   );
