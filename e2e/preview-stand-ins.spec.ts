@@ -135,6 +135,10 @@ test('text is read on any background, and none in a photo', async ({ page, phone
     'Will do, thanks',
   ]);
   expect(await read('sunset', 0, 2532)).toEqual([]);
+
+  const lines = [{ text: 'Book the ferry', row: 100 }];
+  const clear = await addScreenshot(page, { background: 'transparent', lines });
+  expect(await recognize(page, await render(page, clear, 0, 300))).toEqual(['Book the ferry']);
 });
 
 test('the delete prompt works by keyboard, and spares protected photos', async ({
