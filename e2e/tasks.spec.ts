@@ -220,3 +220,18 @@ test('search looks in titles, notes and text, in Open and Done', async ({ page }
   await button(page, 'Cancel').click();
   await expectTasks(page, ['Lunch', 'Collect the parcel', 'Canteen card']);
 });
+
+test('a long list of results scrolls to its last one', async ({ page }) => {
+  await installWithTasks(
+    page,
+    Array.from({ length: 90 }, (_, index) => ({ title: `Errand ${index + 1}`, sliceHeight: 48 })),
+  );
+  await button(page, 'Search').click();
+  await page.getByRole('searchbox').fill('errand');
+  await expect(page.getByText('Found 90 open')).toBeVisible();
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(page.getByText('Errand 90')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, type Ref, useEffect, useMemo, useRef } from 'react';
+import { memo, type Ref, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { EmptyMessage, Label, Spoken } from '@/components/ui';
 import type { Task } from '@/domain/task';
 import { searchOver, searchWords } from '@/domain/task-search';
@@ -10,6 +11,8 @@ import { useTaskCommands } from './use-task-commands';
 
 const STAY_AT_TOP = { disabled: true };
 const DRAWN_BEYOND_SCREEN = 100;
+/** The list lays out every row that it is given, so it gets more only as it is scrolled. */
+const ROWS_AT_FIRST = 40;
 
 interface FoundProps {
   found: readonly Task[];
@@ -33,10 +36,11 @@ interface ResultListProps extends FoundProps {
   ref: Ref<FlashListRef<Task>>;
   /** The query, if it found nothing. */
   missed: string | false;
+  onEndReached(shownCount: number): void;
 }
 
 /** Rows go by their place and not by their task, so a keystroke changes only the text in them. */
-const ResultList = memo(function ResultList({ ref, found, missed }: ResultListProps) {
+const ResultList = memo(function ResultList({ ref, found, missed, onEndReached }: ResultListProps) {
   const run = useTaskCommands();
   return (
     <FlashList
@@ -50,6 +54,8 @@ const ResultList = memo(function ResultList({ ref, found, missed }: ResultListPr
         />
       }
       contentContainerStyle={LIST_FOOT}
+      onEndReached={() => onEndReached(found.length)}
+      onEndReachedThreshold={1}
       drawDistance={DRAWN_BEYOND_SCREEN}
       maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"
@@ -70,12 +76,21 @@ export function SearchResults({ open, done, query }: SearchResultsProps) {
   const words = useMemo(() => searchWords(query), [query]);
   const found = search(words);
 
+  const [limit, setLimit] = useState(ROWS_AT_FIRST);
+  const firstOf = useShallow((tasks: readonly Task[]) => tasks.slice(0, limit));
+  const showMore = useCallback((shown: number) => setLimit(was => Math.max(was, 2 * shown)), []);
+
   useEffect(() => list.current?.scrollToTop({ animated: false }), [query]);
 
   return (
     <SearchWordsContext value={words}>
       <Tally found={found} isFiltered={words.length > 0} />
-      <ResultList ref={list} found={found} missed={found.length === 0 && query} />
+      <ResultList
+        ref={list}
+        found={firstOf(found)}
+        missed={found.length === 0 && query}
+        onEndReached={showMore}
+      />
     </SearchWordsContext>
   );
 }
