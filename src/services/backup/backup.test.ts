@@ -179,3 +179,30 @@ test('an import whose run has ended adds nothing', async () => {
   await expect(importInto(app, backup)).rejects.toThrow('The app is restarting');
   expect([writes.log, files.temporary.size]).toEqual([[], 0]);
 });
+
+function whileFilesMoveIn({ device: { files } }, interrupt) {
+  const { keep } = files.slices;
+  files.slices.keep = (uri, name) => (interrupt(), keep(uri, name));
+}
+
+test('a run that ends as the files move in stores no tasks, and leaves them to recovery', async () => {
+  const backup = await exportFrom((await launchWithTasks(1)).app);
+  const app = await launch(createFakeDevice());
+  whileFilesMoveIn(app, () => void app.stop());
+
+  await expect(importInto(app, backup)).rejects.toThrow('The app is restarting');
+  expect([app.tasks.getState().inOrder, app.device.files.kept.size]).toEqual([[], 2]);
+});
+
+test('a note typed into a recovered task during an import stays', async () => {
+  const { app, device, tasks } = await launchWithTasks(2);
+  const backup = await exportFrom(app);
+  await app.stop();
+  device.storage.values.clear();
+  device.files.kept.delete(tasks[1].sliceUri);
+  const recovered = await launch(device);
+  whileFilesMoveIn(recovered, () => recovered.taskEditing.setNote(tasks[0].id, 'Mine'));
+
+  await importInto(recovered, backup);
+  expect(recovered.tasks.get(tasks[0].id).note).toBe('Mine');
+});

@@ -16,7 +16,7 @@ export interface ImportCounts {
  * first of them moves in, so a bad backup changes nothing.
  */
 export async function importBackup(
-  { device: { files }, tasks, removals }: Core,
+  { device: { files }, tasks, removals, lifetime }: Core,
   picked: PickedFile,
   onProgress: OnProgress,
 ): Promise<ImportCounts> {
@@ -44,14 +44,17 @@ export async function importBackup(
     const replacing = added.filter(task => tasks.get(task.id));
     try {
       for (const [name, uri] of unpacked) await files.slices.keep(uri, name);
+      lifetime.throwIfEnded();
       await tasks.insert(added.filter(task => !tasks.get(task.id)));
     } catch (error) {
+      // The next run may have recovered these files by now.
+      if (lifetime.hasEnded()) throw error;
       for (const name of unpacked.keys()) await files.slices.remove(name);
       throw error;
     }
     unpacked.clear();
     // At once: while an insert waits, recognition would store the recovered record over these.
-    tasks.put(replacing);
+    tasks.put(replacing.filter(isLacking));
   }
 
   const reader = await files.openReader(picked.uri);
