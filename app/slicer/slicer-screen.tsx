@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { PushedPage } from '@/components/shell/pushed-page';
 import { SlicerControls } from '@/components/slicer/slicer-controls';
 import { SlicerMenu } from '@/components/slicer/slicer-menu';
@@ -18,8 +19,8 @@ export function SlicerScreen({ route, navigation }: ScreenProps<'Slicer'>) {
   const { uri, reportedSize, shot } = useSliceSource(route.params);
   const opened = usePicture(uri, reportedSize);
   const slicing = useSlicing(opened.picture);
-
   const [saved, addSaved] = useSavedBands(shot);
+  const [markOriginal, setMarkOriginal] = useState(true);
 
   function afterSave(task: Task, afterwards: Afterwards) {
     if (afterwards === 'leave' && navigation.isFocused()) {
@@ -41,7 +42,15 @@ export function SlicerScreen({ route, navigation }: ScreenProps<'Slicer'>) {
       leading={<TextButton title="Cancel" onPress={() => navigation.goBack()} />}
       actions={<SlicerMenu editor={slicing?.editor} shot={shot} onDecided={moveOn} />}
       footer={
-        !opened.failure && <SlicerControls slicing={slicing} shot={shot} onSaved={afterSave} />
+        !opened.failure && (
+          <SlicerControls
+            slicing={slicing}
+            shot={shot}
+            markOriginal={markOriginal}
+            onMarkOriginalChange={setMarkOriginal}
+            onSaved={afterSave}
+          />
+        )
       }>
       <PictureFrame state={opened} margin={GRIP.height}>
         {layout => <SlicerStage uri={uri} layout={layout} slicing={slicing} saved={saved} />}

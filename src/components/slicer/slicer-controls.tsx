@@ -12,17 +12,21 @@ interface SlicerControlsProps {
   slicing: Slicing | null;
   /** Null for a picked image. */
   shot: Screenshot | null;
+  /** Held by the screen, as these controls go while a failure is shown. */
+  markOriginal: boolean;
+  onMarkOriginalChange(value: boolean): void;
   onSaved: OnSaved;
 }
 
-export function SlicerControls({ slicing, shot, onSaved }: SlicerControlsProps) {
+export function SlicerControls(props: SlicerControlsProps) {
+  const { slicing, shot, markOriginal, onMarkOriginalChange, onSaved } = props;
   const saving = useSaving(slicing, shot, onSaved);
   const isNarrow = useIsCramped();
   const saves = (afterwards: Afterwards) => ({
     compact: isNarrow,
     busy: saving.underWay === afterwards,
     disabled: !slicing || (saving.underWay ?? afterwards) !== afterwards,
-    onPress: () => saving.save(afterwards),
+    onPress: () => saving.save(afterwards, markOriginal),
   });
 
   return (
@@ -37,11 +41,7 @@ export function SlicerControls({ slicing, shot, onSaved }: SlicerControlsProps) 
             className="flex-1">
             {MARK_ORIGINAL}
           </Label>
-          <Toggle
-            label={MARK_ORIGINAL}
-            value={saving.markOriginal}
-            onChange={saving.setMarkOriginal}
-          />
+          <Toggle label={MARK_ORIGINAL} value={markOriginal} onChange={onMarkOriginalChange} />
         </View>
       )}
       <View className="flex-row gap-2 pt-1">

@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { useStore } from 'zustand';
-import { Label, PillButton } from '@/components/ui';
+import { DOUBLE_TAP_MS, Label, PillButton } from '@/components/ui';
 import type { Viewport } from '@/components/viewer/use-viewport';
 import { GRIP } from '@/domain/band-drag';
 import type { Band } from '@/domain/geometry';
@@ -27,13 +27,27 @@ export function StageCue({ slicing, viewport }: { slicing: Slicing; viewport: Vi
   const { editor, shown } = slicing;
   const { layout, offset, jumpTo } = viewport;
   const isUntouched = useStore(editor.state, state => state.cause === 'opening');
-  const [where, setWhere] = useState<Whereabouts>('underCue');
+  const [whereNow, setWhereNow] = useState<Whereabouts>('underCue');
   useAnimatedReaction(
     () => whereIs(shown.get(), layout, offset.get()),
     (now, before) => {
-      if (now !== before) scheduleOnRN(setWhere, now);
+      if (now !== before) scheduleOnRN(setWhereNow, now);
     },
   );
+
+  // The button stays for the second half of a double tap, which would otherwise take a block.
+  const [pressedFrom, setPressedFrom] = useState<Whereabouts | null>(null);
+  useEffect(() => {
+    if (!pressedFrom) return;
+    const timer = setTimeout(() => setPressedFrom(null), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [pressedFrom]);
+  const where = pressedFrom ?? whereNow;
+
+  function showBand() {
+    setPressedFrom(where);
+    scheduleOnUI(jumpTo, offsetCentring(layout, editor.state.getState().band));
+  }
 
   return (
     <View
@@ -45,7 +59,7 @@ export function StageCue({ slicing, viewport }: { slicing: Slicing; viewport: Vi
           compact
           icon={where === 'above' ? 'arrow-up' : 'arrow-down'}
           title="Show selection"
-          onPress={() => scheduleOnUI(jumpTo, offsetCentring(layout, editor.state.getState().band))}
+          onPress={showBand}
         />
       )}
       {where === 'inView' && isUntouched && (

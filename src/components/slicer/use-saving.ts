@@ -12,12 +12,11 @@ export type OnSaved = (task: Task, afterwards: Afterwards) => void;
 
 export function useSaving(slicing: Slicing | null, source: Screenshot | null, onSaved: OnSaved) {
   const { saveSlice, device } = useApp();
-  const [markOriginal, setMarkOriginal] = useState(true);
   const [underWay, setUnderWay] = useState<Afterwards | null>(null);
   // Two taps can arrive before the buttons have been drawn as busy.
   const isLocked = useRef(false);
 
-  async function save(afterwards: Afterwards): Promise<void> {
+  async function save(afterwards: Afterwards, markOriginal: boolean): Promise<void> {
     if (!slicing || isLocked.current) return;
     const { editor, picture } = slicing;
     const band = editor.commit({ suggestNext: afterwards === 'stay' });
@@ -44,5 +43,5 @@ export function useSaving(slicing: Slicing | null, source: Screenshot | null, on
     setUnderWay(null);
   }
 
-  return { save, underWay, markOriginal, setMarkOriginal };
+  return { save, underWay };
 }
