@@ -34,6 +34,8 @@ test('check 8: an event at 10:00 tomorrow is in the calendar, until it is remove
   await expectAccessibleInBothThemes(page);
 
   await sheet.getByLabel('Event title').fill('Pay <b>water</b>');
+  await sheet.getByLabel('Date', { exact: true }).fill('2027-05-03');
+  await expect(sheet).toContainText('no alert will come');
   await sheet.getByLabel('Date', { exact: true }).fill('2027-05-05');
   await sheet.getByLabel('Time', { exact: true }).fill('10:00');
   await phone.setFault('calendar', true);
@@ -86,7 +88,7 @@ test('a due day makes an all-day event, in the calendar chosen in Settings', asy
     await phone.leaveApp();
     await phone.removeCalendarEvent((await phone.calendarEvents())[0].id);
     await phone.returnToApp();
-    await expect(button(page, 'Add to Calendar')).toContainText('no longer there');
+    await expect(button(page, 'Add to Calendar')).toContainText("can't be found");
   });
 });
 

@@ -109,18 +109,18 @@ test("deleting asks about the task's event, which never blocks it", async ({ pag
     await answer(page, 'Add event');
     await button(page, 'Back').click();
   }
-  async function deleteTask(title: string, choice: string) {
+  async function deleteTask(title: string, choice?: string) {
     await openTask(page, title);
     await startDeleting(page);
     await answer(page, 'Delete');
-    await answer(page, choice);
+    if (choice) await answer(page, choice);
   }
 
   await deleteTask('Kept', 'Cancel');
   await button(page, 'Back').click();
   await deleteTask('Kept', 'Keep event');
   await deleteTask('Removed', 'Remove event');
-  await deleteTask('Vanished', 'Remove event');
+  await deleteTask('Vanished');
   await expectTasks(page, ['Stuck']);
   await expect(page.getByText('still in your calendar')).toHaveCount(0);
 

@@ -44,7 +44,7 @@ export function CalendarRow({ task, suggestedDue }: CalendarRowProps) {
   }
 
   if (!hasEvent) {
-    const detail = task.calendarEventId ? 'Its earlier event is no longer there' : undefined;
+    const detail = task.calendarEventId ? "Its earlier event can't be found" : undefined;
     return (
       <Row
         icon="calendar-outline"

@@ -1,9 +1,10 @@
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
+import { useApp } from '@/components/app-context';
 import { Chips, Label, PillButton, Spoken } from '@/components/ui';
 import type { EventDraft } from '@/domain/calendar-event';
 import { causeOf } from '@/domain/failure';
-import { hasTimeOfDay } from '@/domain/local-time';
+import { hasPassed, hasTimeOfDay, toLocalTime } from '@/domain/local-time';
 import { TITLE_LIMIT } from '@/domain/task';
 import { limitEdit } from '@/domain/text-edit';
 import { DateTimeRows } from './date-time-rows';
@@ -46,6 +47,7 @@ function FieldError({ message }: { message: string | undefined }) {
 export function EventForm({ draft, calendarName, onTitleEdit, onSubmit }: EventFormProps) {
   const { control, handleSubmit, setError, formState } = useForm({ defaultValues: draft });
   const start = useWatch({ control, name: 'start' });
+  const isPast = hasPassed(start, toLocalTime(useApp().device.now(), true));
 
   const submit = handleSubmit(values =>
     onSubmit(values).catch((error: unknown) =>
@@ -101,7 +103,8 @@ export function EventForm({ draft, calendarName, onTitleEdit, onSubmit }: EventF
         </View>
       )}
       <Label variant="small" tone="secondary">
-        Goes in your “{calendarName}” calendar, with an alert. You can pick another in Settings.
+        Goes in your “{calendarName}” calendar, which you can change in Settings.{' '}
+        {isPast ? 'That time has passed, so no alert will come.' : 'It has an alert.'}
       </Label>
       <FieldError message={formState.errors.root?.message} />
       <PillButton title="Add event" busy={formState.isSubmitting} onPress={() => void submit()} />

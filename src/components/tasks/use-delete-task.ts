@@ -55,7 +55,8 @@ async function deleteTask(app: App, overlays: Overlays, task: Task): Promise<voi
   const answer = await confirmDeletion(overlays, task, warning, stranded !== null);
   if (!answer) return;
 
-  const eventFate = task.calendarEventId ? await askAboutEvent(overlays, task) : 'keep';
+  const hasEvent = task.calendarEventId && !(await app.calendarEvents.isGone(task.calendarEventId));
+  const eventFate = hasEvent ? await askAboutEvent(overlays, task) : 'keep';
   if (!eventFate) return;
 
   await app.taskRemoval.remove(task.id, answer === 'restore' ? stranded : null);
