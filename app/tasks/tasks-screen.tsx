@@ -26,19 +26,19 @@ const Filters = memo(function Filters(props: { value: Filter; onChange(value: Fi
 });
 
 export function TasksScreen() {
-  const { loaded, ...lists } = useTaskLists();
+  const { loaded, slicedCount, ...lists } = useTaskLists();
   const now = useMinute();
   const [filter, setFilter] = useState<Filter>('open');
   const [isSearching, setIsSearching] = useState(false);
 
   // A new task must not seem missing because the list was left on Done or in a search.
-  const count = lists.open.length + lists.done.length;
-  const [knownCount, setKnownCount] = useState(count);
-  if (count !== knownCount) setKnownCount(count);
-  if (count > knownCount) setFilter('open');
+  const [knownCount, setKnownCount] = useState(slicedCount);
+  const hasNew = slicedCount > knownCount;
+  if (slicedCount !== knownCount) setKnownCount(slicedCount);
+  if (hasNew) setFilter('open');
 
-  const hasAny = count > 0;
-  if (isSearching && (!hasAny || count > knownCount)) setIsSearching(false);
+  const hasAny = lists.open.length + lists.done.length > 0;
+  if (isSearching && (hasNew || !hasAny)) setIsSearching(false);
 
   return (
     <TabPage

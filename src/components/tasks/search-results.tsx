@@ -77,6 +77,11 @@ export function SearchResults({ open, done, query }: SearchResultsProps) {
   const found = search(words);
 
   const [limit, setLimit] = useState(ROWS_AT_FIRST);
+  const [limitedQuery, setLimitedQuery] = useState(query);
+  if (query !== limitedQuery) {
+    setLimitedQuery(query);
+    setLimit(ROWS_AT_FIRST);
+  }
   const firstOf = useShallow((tasks: readonly Task[]) => tasks.slice(0, limit));
   const showMore = useCallback((shown: number) => setLimit(was => Math.max(was, 2 * shown)), []);
 

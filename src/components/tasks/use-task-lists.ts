@@ -3,7 +3,7 @@ import { useApp } from '@/components/app-context';
 import { useWhileInFront } from '@/components/use-while-in-front';
 import type { Task } from '@/domain/task';
 
-/** Open and Done, in order. */
+/** Open and Done, in order, and how many of them the user made and weren't recovered. */
 export function useTaskLists() {
   const { tasks } = useApp();
   const state = useWhileInFront(tasks.subscribe, tasks.getState);
@@ -11,7 +11,11 @@ export function useTaskLists() {
   return useMemo(() => {
     const open: Task[] = [];
     const done: Task[] = [];
-    for (const task of state.inOrder) (task.status === 'open' ? open : done).push(task);
-    return { loaded: state.loaded, open, done };
+    let slicedCount = 0;
+    for (const task of state.inOrder) {
+      (task.status === 'open' ? open : done).push(task);
+      if (!task.recovered) slicedCount++;
+    }
+    return { loaded: state.loaded, slicedCount, open, done };
   }, [state]);
 }
