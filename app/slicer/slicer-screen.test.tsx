@@ -13,13 +13,13 @@ test('the choice to spare the original outlasts a failed load and its Retry', as
   let answer;
   device.images.open = () => new Promise(resolve => (answer = resolve));
   await renderApp(device);
-  fireEvent.press(screen.getByRole('button', { name: 'Allow photo access' }));
-  fireEvent.press(await screen.findByTestId(`candidate-${assetId}`));
+  fireEvent.press(screen.getByTestId(`candidate-${assetId}`));
   await act(settle);
 
   fireEvent.press(markToggle());
   answer({ outcome: 'unavailable' });
-  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await act(settle);
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
   await act(settle);
   expect(markToggle()).not.toBeChecked();
 });
