@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 import { useFirstTaps } from './use-first-taps';
 
-/** Lifting the finger after a long press must not click the menu that has opened under it. */
+/** A browser turns the end of a long press into a click, on the menu that has opened under it. */
 function useLongPress(onLongPress: PressableProps['onLongPress']): PressableProps {
   const hasFired = useRef(false);
   if (!onLongPress) return {};

@@ -25,8 +25,8 @@ function isStray(control: string, event: GestureResponderEvent | undefined): boo
 }
 
 /**
- * Drops the second half of a double tap when the first has put this control under the finger. A
- * control with a new name counts as another one, since a list reuses its rows' views.
+ * Drops the second half of a double tap that began on another control, whose place this one has
+ * likely just taken. A new name makes another control, since a list reuses its rows' views.
  */
 export function useFirstTaps(onPress: OnPress | null | undefined, name?: string): OnPress {
   const id = useId();
