@@ -32,9 +32,13 @@ function useDayInSentence(moment: number) {
   return { isRecent, day: isRecent ? name.toLowerCase() : dates.day(moment) };
 }
 
-function detailOf(slices: SavedSlices | null, dayTaken: string): string {
+function DayTaken({ shot }: { shot: Screenshot }) {
+  return `Taken ${useDayInSentence(shot.createdAt).day}`;
+}
+
+function detailOf({ shot, slices }: SavedStatusProps) {
   if (slices?.saved.length) return slices.saved.map(task => task.title).join(' · ');
-  return slices?.lost.length ? 'Its slice is missing' : `Taken ${dayTaken}`;
+  return slices?.lost.length ? 'Its slice is missing' : <DayTaken shot={shot} />;
 }
 
 function MarkedLine({ markedAt }: { markedAt: number }) {
@@ -50,7 +54,6 @@ function MarkedLine({ markedAt }: { markedAt: number }) {
 
 /** What is kept of an original, and when it was marked. */
 export function SavedStatus({ shot, slices }: SavedStatusProps) {
-  const taken = useDayInSentence(shot.createdAt);
   const { icon, tone, text } = verdictOn(slices);
   return (
     <View className="flex-1 gap-0.5">
@@ -61,7 +64,7 @@ export function SavedStatus({ shot, slices }: SavedStatusProps) {
         </Label>
       </View>
       <Label variant="small" maxFontSizeMultiplier={LARGEST_TYPE} numberOfLines={2}>
-        {detailOf(slices, taken.day)}
+        {detailOf({ shot, slices })}
       </Label>
       {shot.markedAt !== null && <MarkedLine markedAt={shot.markedAt} />}
     </View>

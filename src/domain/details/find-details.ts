@@ -40,8 +40,8 @@ export function scan(recognized: string, context: DetailContext) {
   return { links, amounts, codes, addresses, phones, dates, due, rest: text };
 }
 
-/** What can be acted on in a text, the most useful first. */
-export function findDetails(text: string, context: DetailContext): Detail[] {
+/** What can be acted on in a text, the most useful first, and the due date that it suggests. */
+export function findingsIn(text: string, context: DetailContext) {
   const { amounts, codes, addresses, links, phones, dates, due, rest } = scan(text, context);
   const labelledDates = withLabels(rest, dates);
   const details: Detail[] = [];
@@ -60,11 +60,15 @@ export function findDetails(text: string, context: DetailContext): Detail[] {
       details.push({ kind, value, text, ...(label && { label }) });
     }
   }
-  return details;
+  return { details, suggestedDue: due?.value ?? null };
+}
+
+export function findDetails(text: string, context: DetailContext): Detail[] {
+  return findingsIn(text, context).details;
 }
 
 export function suggestDue(text: string, context: DetailContext): LocalTime | null {
-  return scan(text, context).due?.value ?? null;
+  return findingsIn(text, context).suggestedDue;
 }
 
 function repeats({ kind, value }: Detail, earlier: Detail): boolean {

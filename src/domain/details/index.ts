@@ -1,5 +1,5 @@
 export type { Detail, DetailKind } from './detail';
-export { findDetails, suggestDue } from './find-details';
+export { findDetails, findingsIn, suggestDue } from './find-details';
 export { gistOf } from './gist';
 export { splitLinks } from './links';
 export { linkOf } from './urls';
