@@ -2,14 +2,13 @@ import { addAged, expectTiles, tile, tiles } from './candidates-support';
 import {
   answerSystem,
   button,
-  drawScreenshot,
   expect,
   expectAccessibleInBothThemes,
   goToTab,
   install,
   openSlicer,
+  pickImage,
   restart,
-  slicerReady,
   test,
 } from './support';
 
@@ -132,11 +131,7 @@ test('with access revoked an image can still be added, and the block clears by i
   await expectTiles(page, []);
   await expectAccessibleInBothThemes(page);
 
-  const buffer = Buffer.from((await drawScreenshot(page)).split(',')[1], 'base64');
-  const picker = page.waitForEvent('filechooser');
-  await button(page, 'Add image').click();
-  await (await picker).setFiles({ name: 'sent.png', mimeType: 'image/png', buffer });
-  await slicerReady(page);
+  await pickImage(page);
   await button(page, 'Save slice').click();
   await button(page, 'Back').click();
   await expect.poll(async () => (await phone.widget())?.taskId).toBeTruthy();

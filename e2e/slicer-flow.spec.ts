@@ -5,13 +5,14 @@ import {
   BROKEN_IMAGE,
   button,
   daysAgo,
-  drawScreenshot,
   edgeHandle,
   expect,
   expectAccessible,
+  expectAccessibleInBothThemes,
   goToTab,
   openSlicer,
   install,
+  pickImage,
   readBand,
   setBand,
   slicerReady,
@@ -107,11 +108,7 @@ test('a picked image has no original to mark, and its copy goes on leaving', asy
 }) => {
   await install(page);
   await phone.holdRecognition(true);
-  const buffer = Buffer.from((await drawScreenshot(page, chat())).split(',')[1]!, 'base64');
-  const picker = page.waitForEvent('filechooser');
-  await button(page, 'Add image').first().click();
-  await (await picker).setFiles({ name: 'sent.png', mimeType: 'image/png', buffer });
-  await slicerReady(page);
+  await pickImage(page, chat());
   await expect(markToggle(page)).toHaveCount(0);
 
   await button(page, 'Save and add another').click();
@@ -142,9 +139,7 @@ test('an image that cannot be opened says why, and nothing changes', async ({ pa
 
   await page.getByTestId(`candidate-${inCloud}`).click();
   await expect(page.getByText(/go online and try again/)).toBeVisible();
-  await expectAccessible(page);
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await expectAccessible(page);
+  await expectAccessibleInBothThemes(page);
   await phone.setOnline(true);
   await button(page, 'Retry').click();
   await slicerReady(page);

@@ -3,7 +3,7 @@ import {
   button,
   edgeHandle,
   expect,
-  expectAccessible,
+  expectAccessibleInBothThemes,
   goToTab,
   slicerReady,
   test,
@@ -29,9 +29,7 @@ test('the viewer starts at a saved band, zooms, pans, and shares its image with 
   const box = async () => (await picture.boundingBox())!;
   const zoom = async () => (await box()).width / 390;
   await expect(page.getByTestId('saved-band')).toBeInViewport({ ratio: 0.99 });
-  await expectAccessible(page);
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await expectAccessible(page);
+  await expectAccessibleInBothThemes(page);
 
   await test.step('zoomed by button, a drag reaches the last corner', async () => {
     const { y, height } = await box();

@@ -1,4 +1,6 @@
 import { expect, type Page } from '@playwright/test';
+import { button } from './app';
+import { type Drawing, drawScreenshot } from './screenshots';
 
 type Edge = 'Top' | 'Bottom';
 
@@ -41,4 +43,13 @@ export async function setBand(page: Page, top: number, bottom: number) {
   // The leading edge goes first, or the other would run into it.
   if (bottom > (await rowOf(page, 'Bottom'))) moves.reverse();
   for (const [edge, row] of moves) await placeEdge(page, edge, row);
+}
+
+/** Opens the Slicer through "Add image". */
+export async function pickImage(page: Page, drawing?: Drawing) {
+  const buffer = Buffer.from((await drawScreenshot(page, drawing)).split(',')[1]!, 'base64');
+  const picker = page.waitForEvent('filechooser');
+  await button(page, 'Add image').click();
+  await (await picker).setFiles({ name: 'sent.png', mimeType: 'image/png', buffer });
+  await slicerReady(page);
 }
