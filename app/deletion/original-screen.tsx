@@ -46,7 +46,6 @@ export function OriginalScreen({ navigation, route }: ScreenProps<'Original'>) {
       <OriginalSummary shot={shot} slices={slices} />
       {slices ? (
         <TallImageViewer
-          zoomable
           testID="original-image"
           label="The original screenshot"
           uri={photos.uriOf(assetId)}

@@ -11,7 +11,6 @@ export function SliceViewerScreen({ route }: ScreenProps<'SliceViewer'>) {
     <PushedPage title="Slice">
       {task && (
         <TallImageViewer
-          zoomable
           testID="whole-slice"
           label={`The slice of ${task.title}`}
           uri={slices.uriOf(task.sliceUri)}

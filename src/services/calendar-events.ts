@@ -8,8 +8,9 @@ export function createCalendarEvents({ device: { calendar, now }, tasks }: Core)
   // One change at a time, so that a second tap finds the first one's event.
   const inTurn = takeTurns();
 
-  /** False when in doubt, so that no event is added twice. Never asks for access. */
-  async function isGone(eventId: string): Promise<boolean> {
+  /** True for no event, and false when in doubt, so that none is added twice. Never prompts. */
+  async function isGone(eventId: string | null): Promise<boolean> {
+    if (!eventId) return true;
     try {
       return (await calendar.access()) === 'granted' && !(await calendar.hasEvent(eventId));
     } catch {
@@ -35,7 +36,7 @@ export function createCalendarEvents({ device: { calendar, now }, tasks }: Core)
     add: ({ id }: Pick<Task, 'id'>, draft: EventDraft, calendarId: string): Promise<void> =>
       inTurn(async () => {
         const task = tasks.get(id);
-        if (!task || (task.calendarEventId && !(await isGone(task.calendarEventId)))) return;
+        if (!task || !(await isGone(task.calendarEventId))) return;
         const event = { ...eventOf(task, draft, now()), calendarId };
         const calendarEventId = await calendar.createEvent(event);
         tasks.update(id, { calendarEventId, calendarEventStart: draft.start });

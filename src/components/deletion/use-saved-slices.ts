@@ -1,7 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/app-context';
+import { useWhileInFront } from '@/components/use-while-in-front';
 import type { FileIdentity } from '@/domain/screenshot';
 import { type SavedSlices, savedSlicesOf } from '@/services/deletion/slice-audit';
 
@@ -13,14 +14,12 @@ export function useSavedSlices(): SlicesOf {
   const { tasks, library, deletion } = useApp();
   const { result, run } = deletion.sliceAudit;
   const hasFile = useStore(result, audit => audit.hasFile);
-  const [tasksState, setTasksState] = useState(tasks.getState);
+  const tasksState = useWhileInFront(tasks.subscribe, tasks.getState);
 
   useFocusEffect(
     useCallback(() => {
-      setTasksState(tasks.getState());
       void run();
       return tasks.subscribe((after, before) => {
-        setTasksState(after);
         if (before.loaded && after.inOrder.length > before.inOrder.length) void run();
       });
     }, [run, tasks]),

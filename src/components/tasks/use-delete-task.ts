@@ -55,7 +55,7 @@ async function deleteTask(app: App, overlays: Overlays, task: Task): Promise<voi
   const answer = await confirmDeletion(overlays, task, warning, stranded !== null);
   if (!answer) return;
 
-  const hasEvent = task.calendarEventId && !(await app.calendarEvents.isGone(task.calendarEventId));
+  const hasEvent = !(await app.calendarEvents.isGone(task.calendarEventId));
   const eventFate = hasEvent ? await askAboutEvent(overlays, task) : 'keep';
   if (!eventFate) return;
 

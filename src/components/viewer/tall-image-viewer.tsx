@@ -21,12 +21,11 @@ interface ViewerOptions {
   label: string;
   /** Saved slices to draw on it. The view starts at the first. */
   bands?: readonly Band[];
-  zoomable?: boolean;
   testID?: string;
 }
 
 function LaidOutViewer(props: ViewerOptions & { state: PictureState; layout: PictureLayout }) {
-  const { state, layout, label, bands = [], zoomable = false, testID } = props;
+  const { state, layout, label, bands = [], testID } = props;
   const [startOffset] = useState(bands[0] ? offsetCentring(layout, bands[0]) : 0);
   const viewport = useViewport(layout, startOffset);
   const { gesture, scrollHeight, zoomIn, zoomOut } = useZoom(viewport);
@@ -36,7 +35,7 @@ function LaidOutViewer(props: ViewerOptions & { state: PictureState; layout: Pic
     <>
       <PictureScroller
         viewport={viewport}
-        gesture={zoomable ? gesture : undefined}
+        gesture={gesture}
         showsVerticalScrollIndicator={!zoomOut}
         {...onKeys({ ArrowLeft: shift(-KEY_SHIFT), ArrowRight: shift(KEY_SHIFT) })}>
         <View className="touch-none" style={{ height: scrollHeight }}>
@@ -45,19 +44,17 @@ function LaidOutViewer(props: ViewerOptions & { state: PictureState; layout: Pic
             tiles={state.picture?.tiles}
             viewport={viewport}
             label={label}
-            allowDownscaling={!zoomable}
+            allowDownscaling={false}
             testID={testID}
           />
           <SavedBands bands={bands} layout={layout} />
         </View>
       </PictureScroller>
       {bands.length > 1 && !zoomOut && <NextBandButton bands={bands} viewport={viewport} />}
-      {zoomable && (
-        <View className="absolute bottom-3 right-4 flex-row rounded-full border border-line bg-card">
-          <IconButton bare icon="remove" label="Zoom out" disabled={!zoomOut} onPress={zoomOut} />
-          <IconButton bare icon="add" label="Zoom in" disabled={!zoomIn} onPress={zoomIn} />
-        </View>
-      )}
+      <View className="absolute bottom-3 right-4 flex-row rounded-full border border-line bg-card">
+        <IconButton bare icon="remove" label="Zoom out" disabled={!zoomOut} onPress={zoomOut} />
+        <IconButton bare icon="add" label="Zoom in" disabled={!zoomIn} onPress={zoomIn} />
+      </View>
       {state.picture && <TileFailure tiles={state.picture.tiles} />}
     </>
   );

@@ -25,12 +25,12 @@ export function createDeletion(core: Core) {
   async function originalOf(task: TaskSource): Promise<Original> {
     const file = sourceOf(task);
     if (!file) return { state: 'none', shot: null };
-    const before = marks.recordOf(file);
+    const before = screenshots.recordOf(file);
     const [sliced] = tasksSlicedFrom(tasks.getState(), file);
     const [finding] = await locator.locate([file]);
     const relinked = sliced && tasks.get(sliced.id);
     if (relinked && relinked.sourceFileName !== file.fileName) return originalOf(relinked);
-    const shot = marks.recordOf(file);
+    const shot = screenshots.recordOf(file);
 
     switch (finding?.whereabouts) {
       case 'present':
@@ -38,7 +38,7 @@ export function createDeletion(core: Core) {
         if (shot !== before || lifetime.hasEnded()) return { state: 'gone', shot };
         // Back from Recently Deleted, and perhaps too old for an import to notice.
         screenshots.put([withStatus(shot, 'new', device.now())]);
-        return { state: 'present', shot: marks.recordOf(file) };
+        return { state: 'present', shot: screenshots.recordOf(file) };
       case 'gone':
       case 'replaced':
         return { state: 'gone', shot };

@@ -77,7 +77,6 @@ export function createMarks({ device, screenshots, library, lifetime }: Core, lo
 
   return {
     reach,
-    recordOf,
     record,
     isMarked,
     start(): void {
